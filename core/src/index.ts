@@ -1,0 +1,4 @@
+export * from "./geo";
+export * from "./model";
+export * from "./proxy";
+export * from "./time";

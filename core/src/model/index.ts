@@ -1,0 +1,7 @@
+export * from "./arrivalHint";
+export * from "./meetingResult";
+export * from "./place";
+export * from "./plan";
+export * from "./route";
+export * from "./searchRun";
+export * from "./station";
