@@ -1,4 +1,5 @@
 export * from "./geo";
 export * from "./model";
 export * from "./proxy";
+export * from "./sync";
 export * from "./time";

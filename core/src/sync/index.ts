@@ -1,0 +1,3 @@
+export * from "./linkCode";
+export * from "./placeRecord";
+export * from "./replica";
