@@ -2,4 +2,5 @@ export * from "./geo";
 export * from "./model";
 export * from "./proxy";
 export * from "./sync";
+export * from "./search";
 export * from "./time";
