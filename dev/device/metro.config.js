@@ -1,0 +1,3 @@
+const { createMetroConfig } = require("../shared/createMetroConfig");
+
+module.exports = createMetroConfig(__dirname);

@@ -1,0 +1,62 @@
+import getPort from "get-port";
+import { createJourneyClient } from "../../src/services/journeyService";
+import { getEmulatedProxyUrl, LOOPBACK_HOST, type BackendPorts } from "../shared/backendAddress";
+import { startSimulator } from "../simulator/startSimulator";
+import { startEmulators, type EmulatorSettings } from "./emulators";
+import { buildFunctionsProject } from "./functionsProject";
+import { checkEmulatorPrerequisites } from "./prerequisites";
+import { createTemporaryDirectory, registerCleanup } from "./runScript";
+import { SIMULATOR_KEYS } from "../shared/simulatorKeys";
+
+export interface BackendSettings extends EmulatorSettings {
+  /** With keys, the functions call the real providers and the simulator serves only the map. */
+  liveKeys?: Record<string, string> | undefined;
+  /** Values that replace the defaults of the functions' parameters. */
+  parameters?: Record<string, string>;
+  simulatorLatencyMs?: number;
+  /** Added to the system time in the functions and the simulator. */
+  clockOffsetMs?: number;
+  /** Rebuilds the functions when their source changes. */
+  shouldWatch?: boolean;
+}
+
+export async function findFreeBackendPorts(): Promise<BackendPorts> {
+  const findPort = () => getPort({ host: LOOPBACK_HOST });
+  return {
+    auth: await findPort(),
+    firestore: await findPort(),
+    functions: await findPort(),
+    simulator: await findPort(),
+  };
+}
+
+/** The first station search makes the proxy build the station index and store it in Firestore. */
+export async function warmStationIndex(ports: BackendPorts): Promise<void> {
+  const client = createJourneyClient(getEmulatedProxyUrl(LOOPBACK_HOST, ports));
+  const { stations } = await client.searchPlaces({ query: "Bank" }, new AbortController().signal);
+  if (stations.length === 0) throw new Error("The proxy could not build the station index.");
+}
+
+/** Starts the provider simulator and the emulators. Both stop when the script exits. */
+export async function startBackend(settings: BackendSettings) {
+  const { liveKeys, simulatorLatencyMs = 0, clockOffsetMs = 0, shouldWatch = false } = settings;
+  await checkEmulatorPrerequisites();
+
+  const simulator = await startSimulator({
+    port: settings.ports.simulator,
+    latencyMs: simulatorLatencyMs,
+    now: () => Date.now() + clockOffsetMs,
+  });
+  registerCleanup(simulator.close);
+
+  const baseUrls = { TFL_BASE_URL: simulator.tflBaseUrl, TOMTOM_BASE_URL: simulator.tomtomBaseUrl };
+  const projectDirectory = await createTemporaryDirectory();
+  await buildFunctionsProject(projectDirectory, {
+    parameters: { ...(liveKeys ? {} : baseUrls), ...settings.parameters },
+    secrets: liveKeys ?? SIMULATOR_KEYS,
+    clockOffsetMs,
+    shouldWatch,
+  });
+
+  return { projectDirectory, emulators: await startEmulators(projectDirectory, settings) };
+}

@@ -1,0 +1,67 @@
+import { parseLondonDateTime } from "@evenway/core";
+import express from "express";
+import getPort from "get-port";
+import { once } from "node:events";
+import { LOOPBACK_HOST, type BackendPorts } from "../shared/backendAddress";
+import { findFreeBackendPorts, startBackend, warmStationIndex } from "./backend";
+import { startEmulators } from "./emulators";
+import { getRepositoryPath } from "./paths";
+import { runProcess } from "./processes";
+import { createTemporaryDirectory } from "./runScript";
+
+/** A Tuesday. The page, the functions and the simulator all start here, whatever the real time. */
+const START_TIME = "2026-06-09T12:00:00";
+
+const SIMULATOR_LATENCY_MS = 50;
+
+export interface TestStack {
+  /** The origin that serves the web export and the `/_control` routes. */
+  url: string;
+  ports: BackendPorts;
+  clockOffsetMs: number;
+}
+
+async function exportBrowserEntry(): Promise<string> {
+  const outputDirectory = await createTemporaryDirectory();
+  await runProcess("expo", ["export", "--platform", "web", "--output-dir", outputDirectory], {
+    cwd: getRepositoryPath("dev/browser"),
+  });
+  return outputDirectory;
+}
+
+/** Serves a static export of the browser entry, with a backend of its own on free loopback ports. */
+export async function startTestStack(): Promise<TestStack> {
+  const exportDirectory = await exportBrowserEntry();
+
+  let emulatorOutput = "";
+  const ports = await findFreeBackendPorts();
+  const clockOffsetMs = parseLondonDateTime(START_TIME, 0) - Date.now();
+  const settings = {
+    host: LOOPBACK_HOST,
+    ports,
+    clockOffsetMs,
+    simulatorLatencyMs: SIMULATOR_LATENCY_MS,
+    onOutput: (text: string) => (emulatorOutput += text),
+  };
+  const backend = await startBackend(settings);
+  await warmStationIndex(ports);
+
+  const port = await getPort({ host: LOOPBACK_HOST });
+  const server = express()
+    .use(express.static(exportDirectory))
+    .get("/_control/emulator-output", (_request, response) => {
+      response.type("text").send(emulatorOutput);
+    })
+    .post("/_control/kill-emulators", async (_request, response) => {
+      await backend.emulators.kill();
+      response.end();
+    })
+    .post("/_control/start-emulators", async (_request, response) => {
+      backend.emulators = await startEmulators(backend.projectDirectory, settings);
+      response.end();
+    })
+    .listen(port, LOOPBACK_HOST);
+  await once(server, "listening");
+
+  return { url: `http://${LOOPBACK_HOST}:${port}`, ports, clockOffsetMs };
+}

@@ -1,0 +1,28 @@
+import * as Linking from "expo-linking";
+import { linkProvider } from "../linkProvider";
+
+jest.mock("expo-linking", () => ({ addEventListener: jest.fn(), openURL: jest.fn() }));
+
+test("a subscriber receives the URL of each link event", () => {
+  const listener = jest.fn();
+  linkProvider.subscribe(listener);
+
+  Linking.addEventListener.mock.lastCall[1]({ url: "evenway://find?from=home" });
+
+  expect(listener.mock.calls).toEqual([["evenway://find?from=home"]]);
+});
+
+test("unsubscribing removes the native subscription", () => {
+  const subscription = { remove: jest.fn() };
+  Linking.addEventListener.mockReturnValue(subscription);
+
+  linkProvider.subscribe(jest.fn())();
+
+  expect(subscription.remove).toHaveBeenCalledTimes(1);
+});
+
+test("openUrl rejects if no app opens the URL", async () => {
+  Linking.openURL.mockRejectedValue(new Error("No app handles the URL"));
+
+  await expect(linkProvider.openUrl("https://example.com")).rejects.toThrow("No app handles");
+});
