@@ -3,7 +3,7 @@ import { createJourneyClient } from "../../src/services/journeyService";
 import { getEmulatedProxyUrl, LOOPBACK_HOST, type BackendPorts } from "../shared/backendAddress";
 import { startSimulator } from "../simulator/startSimulator";
 import { startEmulators, type EmulatorSettings } from "./emulators";
-import { buildFunctionsProject } from "./functionsProject";
+import { buildEmulatorProject } from "./emulatorProject";
 import { checkEmulatorPrerequisites } from "./prerequisites";
 import { createTemporaryDirectory, registerCleanup } from "./runScript";
 import { SIMULATOR_KEYS } from "../shared/simulatorKeys";
@@ -51,7 +51,7 @@ export async function startBackend(settings: BackendSettings) {
 
   const baseUrls = { TFL_BASE_URL: simulator.tflBaseUrl, TOMTOM_BASE_URL: simulator.tomtomBaseUrl };
   const projectDirectory = await createTemporaryDirectory();
-  await buildFunctionsProject(projectDirectory, {
+  await buildEmulatorProject(projectDirectory, {
     parameters: { ...(liveKeys ? {} : baseUrls), ...settings.parameters },
     secrets: liveKeys ?? SIMULATOR_KEYS,
     clockOffsetMs,

@@ -4,7 +4,6 @@ import path from "node:path";
 import { z } from "zod";
 import firebaseConfig from "../../firebase.json";
 import { DEMO_PROJECT_ID, LOOPBACK_HOST, type BackendPorts } from "../shared/backendAddress";
-import { getRepositoryPath } from "./paths";
 import { killProcessTree, startProcess, waitUntilReady, type ManagedProcess } from "./processes";
 
 export interface EmulatorSettings {
@@ -20,14 +19,14 @@ async function findLoopbackAddress() {
   return { host: LOOPBACK_HOST, port: await getPort({ host: LOOPBACK_HOST }) };
 }
 
-async function createFirebaseConfig(projectDirectory: string, { host, ports }: EmulatorSettings) {
-  const rulesPath = getRepositoryPath(firebaseConfig.firestore.rules);
+async function createFirebaseConfig({ host, ports }: EmulatorSettings) {
+  const { port: websocketPort } = await findLoopbackAddress();
   return {
-    firestore: { rules: path.relative(projectDirectory, rulesPath) },
+    firestore: { rules: firebaseConfig.firestore.rules },
     functions: { source: "functions", runtime: firebaseConfig.functions.runtime },
     emulators: {
       auth: { host, port: ports.auth },
-      firestore: { host, port: ports.firestore, websocketPort: await getPort() },
+      firestore: { host, port: ports.firestore, websocketPort },
       functions: { host, port: ports.functions },
       hub: await findLoopbackAddress(),
       logging: await findLoopbackAddress(),
@@ -56,7 +55,7 @@ export async function startEmulators(
   projectDirectory: string,
   settings: EmulatorSettings,
 ): Promise<ManagedProcess> {
-  const config = await createFirebaseConfig(projectDirectory, settings);
+  const config = await createFirebaseConfig(settings);
   await writeFile(path.join(projectDirectory, "firebase.json"), JSON.stringify(config));
   await writeCliSettings(projectDirectory);
 
@@ -68,6 +67,8 @@ export async function startEmulators(
     env: {
       XDG_CONFIG_HOME: projectDirectory,
       TMPDIR: projectDirectory,
+      // By default the CLI discovers functions through a server that listens on all interfaces.
+      FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: "true",
       FUNCTIONS_DISCOVERY_TIMEOUT: "60",
     },
     onOutput: (text) => {

@@ -1,4 +1,4 @@
-import { lanNetwork } from "lan-network";
+import { createRequire } from "node:module";
 import { parseArgs } from "node:util";
 import qrcode from "qrcode";
 import { DEV_BACKEND_PORTS, LOOPBACK_HOST } from "../shared/backendAddress";
@@ -8,6 +8,10 @@ import { readLiveKeys } from "./liveKeys";
 import { checkEmulatorPrerequisites, checkPortsAreFree } from "./prerequisites";
 import { printOutput } from "./processes";
 import { runScript } from "./runScript";
+
+// Expo finds the LAN address with this package too. It has no ES module entry.
+const require = createRequire(import.meta.url);
+const { lanNetwork } = require("lan-network") as typeof import("lan-network");
 
 const EXPO_PORTS = { device: 8081, browser: 8082 };
 

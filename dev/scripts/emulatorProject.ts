@@ -15,6 +15,8 @@ export interface FunctionsSettings {
   shouldWatch: boolean;
 }
 
+const LINKED_PATHS = ["firestore.rules", "node_modules", "functions/node_modules"];
+
 const manifestSchema = z.object({
   params: z
     .array(z.object({ name: z.string(), default: z.union([z.string(), z.number()]).optional() }))
@@ -39,19 +41,18 @@ async function readParameterDefaults(directory: string) {
 }
 
 /**
- * Builds the functions into `projectDirectory`/functions, with their dotenv and secret files.
+ * Fills `projectDirectory` with the rules, the functions' bundle and its dotenv and secret files.
  * Nothing is written to the repository's functions/, so no local setting can reach a deployment.
  */
-export async function buildFunctionsProject(
+export async function buildEmulatorProject(
   projectDirectory: string,
   { parameters, secrets, clockOffsetMs, shouldWatch }: FunctionsSettings,
 ): Promise<void> {
   const directory = path.join(projectDirectory, "functions");
   await mkdir(directory);
   await copyFile(getRepositoryPath("functions/package.json"), path.join(directory, "package.json"));
-  for (const modulesPath of ["node_modules", "functions/node_modules"]) {
-    const linkPath = path.join(projectDirectory, modulesPath);
-    await symlink(getRepositoryPath(modulesPath), linkPath, "junction");
+  for (const linkedPath of LINKED_PATHS) {
+    await symlink(getRepositoryPath(linkedPath), path.join(projectDirectory, linkedPath));
   }
 
   const buildArgs = ["run", "build", "--silent", "--workspace=functions", "--"];
