@@ -1,4 +1,3 @@
-import { parseLondonDateTime } from "@evenway/core";
 import express from "express";
 import getPort from "get-port";
 import { once } from "node:events";
@@ -9,8 +8,8 @@ import { getRepositoryPath } from "./paths";
 import { runProcess } from "./processes";
 import { createTemporaryDirectory } from "./runScript";
 
-/** A Tuesday. The page, the functions and the simulator all start here, whatever the real time. */
-const START_TIME = "2026-06-09T12:00:00";
+/** A Tuesday noon in London. The clocks of the page, functions and simulator all start here. */
+const START_TIME_MS = Date.parse("2026-06-09T12:00:00+01:00");
 
 const SIMULATOR_LATENCY_MS = 50;
 
@@ -35,7 +34,7 @@ export async function startTestStack(): Promise<TestStack> {
 
   let emulatorOutput = "";
   const ports = await findFreeBackendPorts();
-  const clockOffsetMs = parseLondonDateTime(START_TIME, 0) - Date.now();
+  const clockOffsetMs = START_TIME_MS - Date.now();
   const settings = {
     host: LOOPBACK_HOST,
     ports,
