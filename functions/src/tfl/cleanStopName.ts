@@ -10,3 +10,8 @@ export function cleanStopName(name: string): string {
   const collapsedName = name.replace(/\s+/g, " ").trim();
   return collapsedName.replace(STOP_TYPE_SUFFIX, "").replace(LONDON_QUALIFIER, "");
 }
+
+/** Also removes a plain "Station", which in the name of a bus stop carries meaning. */
+export function cleanStationName(name: string): string {
+  return cleanStopName(name).replace(/(?<!Power) Station$/, "");
+}
