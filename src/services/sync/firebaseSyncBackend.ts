@@ -23,7 +23,8 @@ interface FirebaseClients {
 
 export function createFirebaseSyncBackend(clients: FirebaseClients): SyncBackend {
   const { auth, firestore, functions } = clients;
-  // Session changes run in order. Otherwise a slow anonymous sign-in could replace a linked session.
+  // Unordered, a slow anonymous sign-in could replace a linked session, and a slow request for a
+  // code could invalidate the code on screen.
   const runExclusively = pLimit(1);
 
   async function callFunction(name: string, payload?: LinkCodePayload): Promise<unknown> {
@@ -37,25 +38,24 @@ export function createFirebaseSyncBackend(clients: FirebaseClients): SyncBackend
     }
   }
 
-  function signIn(): Promise<SyncSession> {
-    return runExclusively(async () => {
-      await auth.authStateReady();
-      const user = auth.currentUser ?? (await signInAnonymously(auth)).user;
-      // The forced refresh loads new claims, and signs out an account that no longer exists.
-      const { claims } = await user.getIdTokenResult(true);
-      return { uid: user.uid, isLinked: claims.isLinked === true };
-    });
+  async function resumeSession(): Promise<SyncSession> {
+    await auth.authStateReady();
+    const user = auth.currentUser ?? (await signInAnonymously(auth)).user;
+    // The forced refresh loads new claims, and signs out an account that no longer exists.
+    const { claims } = await user.getIdTokenResult(true);
+    return { uid: user.uid, isLinked: claims.isLinked === true };
   }
 
   return {
-    signIn,
+    signIn: () => runExclusively(resumeSession),
     signOut: () => runExclusively(() => signOut(auth)),
     subscribeToRecords: (uid, observer) => subscribeToFirestoreRecords(firestore, uid, observer),
     writeRecord: (uid, record) => writeFirestoreRecord(firestore, uid, record),
-    createLinkCode: async () => {
-      await signIn();
-      return linkCodePayloadSchema.parse(await callFunction("createLinkCode")).code;
-    },
+    createLinkCode: () =>
+      runExclusively(async () => {
+        await resumeSession();
+        return linkCodePayloadSchema.parse(await callFunction("createLinkCode")).code;
+      }),
     isLinkCodeRedeemed: async (code) =>
       checkLinkCodeResponseSchema.parse(await callFunction("checkLinkCode", { code })).isRedeemed,
     revokeLinkCode: async (code) => {

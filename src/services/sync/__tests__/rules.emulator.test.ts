@@ -158,7 +158,7 @@ describe.each([
   "users/owner/roles/admin",
   "users/owner/entitlements/premium",
   "linkCodes/hash",
-  "stationIndex/current",
+  "server/stationIndex",
 ])("the server-only document %s", (path) => {
   it("cannot be read", () => assertFails(getDoc(doc(owner, path))));
 
