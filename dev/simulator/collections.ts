@@ -1,7 +1,7 @@
-/** Returns `items[index]`, or throws if the index is out of range. */
-export function getItem<Item>(items: ArrayLike<Item>, index: number): Item {
+/** Returns `items[index]`, or throws if there is no item at `index`. */
+export function getItem<Item>(items: ArrayLike<Item | undefined>, index: number): Item {
   const item = items[index];
-  if (item === undefined) throw new RangeError(`index ${index} is not in [0, ${items.length})`);
+  if (item === undefined) throw new RangeError(`No item at index ${index} of ${items.length}`);
   return item;
 }
 

@@ -9,7 +9,7 @@ import type { Direction, Line, Network, Pattern, Route, Stop } from "./types";
 import { calculateWalkMinutes } from "./walking";
 
 const MAX_TRANSFER_METERS = 650;
-const SUBURBAN_RADIUS_METERS = 16_000;
+const SUBURBAN_RADIUS_METERS = 24_000;
 /** Outside the suburbs, National Rail and Elizabeth line trains run at about 110 km/h. */
 const MAIN_LINE_MINUTES_PER_KM = 0.55;
 const MAIN_LINE_MODES = ["national-rail", "elizabeth-line"];
@@ -39,8 +39,8 @@ function createPattern(route: Route, stops: Stop[], direction: Direction, index:
 }
 
 function calculateTransferMinutes(from: Stop, to: Stop): number {
-  if (from === to) return from.lines.length > 2 ? 3 : 2;
-  return calculateWalkMinutes(from, to) + (from.station === to.station ? 3 : 4);
+  if (from === to) return from.lines.length > 1 ? 3 : 2;
+  return calculateWalkMinutes(from, to) + (from.station === to.station ? 4 : 5);
 }
 
 function createStopFinder(stops: Stop[]): Network["findNearbyStops"] {

@@ -15,7 +15,7 @@ const CELL_SIZE: Coordinates = { lat: 0.003, lon: 0.005 };
 const STOP_LETTERS = "ABCDEFGH";
 const SECTOR_RADIANS = (2 * Math.PI) / STOP_LETTERS.length;
 
-const MINUTES_PER_KM = 4.2;
+const MINUTES_PER_KM = 5;
 const HEADWAY_MINUTES = 10;
 const NIGHT_HEADWAY_MINUTES = 30;
 const NIGHT_START_HOUR = 1;

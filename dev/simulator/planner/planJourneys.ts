@@ -30,16 +30,17 @@ function createRailQuery({ from, to, minute, sign, forbiddenObstacles }: Journey
   } satisfies RailQuery;
 }
 
-/** Returns the best journey and its close alternatives, then the next best after it, and so on. */
+/** Searches once. The journeys after the best one take the same routes on the following trips. */
 function planTransitJourneys(request: JourneyRequest, busOptions: Step[][]): Journey[] {
   const { sign } = request;
   const query = createRailQuery(request);
+  const routes = [...searchRail(query, request.minute), ...busOptions];
   const journeysByTimes = new Map<string, Journey>();
   let { minute } = request;
 
   while (journeysByTimes.size < TRANSIT_JOURNEY_COUNT) {
-    const options = [...searchRail(query, minute), ...busOptions]
-      .map((steps) => scheduleSteps(query.timetable, steps, minute, sign))
+    const options = routes
+      .flatMap((steps) => scheduleSteps(query.timetable, steps, minute, sign) ?? [])
       .sort((left, right) => getJourneyCost(left, sign) - getJourneyCost(right, sign));
     const [best] = options;
     if (!best) break;
@@ -72,8 +73,7 @@ export function planJourneys(request: JourneyRequest): Journey[] {
   journeys.sort((left, right) => left.departureMinute - right.departureMinute);
 
   const walk = createWalkStep(origin, destination);
-  if (walk.minutes <= MAX_WALKING_JOURNEY_MINUTES) {
-    journeys.push(scheduleSteps(getTimetable(minute), [walk], minute, sign));
-  }
-  return journeys;
+  const walkingJourney = scheduleSteps(getTimetable(minute), [walk], minute, sign);
+  const isWalkable = walk.minutes <= MAX_WALKING_JOURNEY_MINUTES;
+  return walkingJourney && isWalkable ? [...journeys, walkingJourney] : journeys;
 }

@@ -30,15 +30,19 @@ export function findOppositeEndMinute(
       );
 }
 
-/** Gives `steps` clock times. The journey starts as late as it can, so it has no initial wait. */
+/**
+ * Gives `steps` clock times, or returns undefined if `timetable` has no trips for them. The journey
+ * starts as late as it can, so it has no initial wait.
+ */
 export function scheduleSteps(
   timetable: Timetable,
   steps: Step[],
   minute: number,
   sign: TimeSign,
-): Journey {
+): Journey | undefined {
   const deadline = sign === 1 ? findOppositeEndMinute(timetable, steps, minute, 1) : minute;
   const departureMinute = findOppositeEndMinute(timetable, steps, deadline, -1);
+  if (!Number.isFinite(deadline + departureMinute)) return undefined;
   let arrivalMinute = departureMinute;
   const scheduledSteps = steps.map((step) => {
     const stepDepartureMinute = findDeparture(timetable, step, arrivalMinute, 1);

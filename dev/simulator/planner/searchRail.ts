@@ -1,6 +1,7 @@
 import { getItem } from "../collections";
 import { getNetwork } from "../network/getNetwork";
-import type { ObstacleType, Pattern, Stop, Transfer } from "../network/types";
+import type { ObstacleType, Pattern, Stop } from "../network/types";
+import { listLabelSteps, type Label } from "./labels";
 import { findOppositeEndMinute } from "./scheduleSteps";
 import { isStopUsable } from "./streetLinks";
 import { findTripStart, type Timetable } from "./timetable";
@@ -22,112 +23,98 @@ export interface RailQuery {
   forbiddenObstacles: ObstacleType[];
 }
 
-/** `getSteps` lists the steps between the source and the label's stop, in travel order. */
-interface Label {
-  cost: number;
-  getSteps: () => Step[];
+/** The best labels so far, by stop index, and the stops that the current round improved. */
+interface LabelTable {
+  labels: (Label | undefined)[];
+  improvedStops: Set<Stop>;
 }
-type Labels = Map<Stop, Label>;
 
-interface SearchState extends RailQuery {
-  boardingCosts: number[];
-  alightingCosts: number[];
+interface SearchState {
+  query: RailQuery;
+  /** Labels of a person on the platform and ready to board. */
+  boardings: LabelTable;
+  /** Labels of a person who has just left a train. */
+  alightings: LabelTable;
   costLimit: number;
 }
 
-function appendSteps({ sign }: RailQuery, label: Label, steps: Step[]): Step[] {
-  return sign === 1 ? [...label.getSteps(), ...steps] : [...steps, ...label.getSteps()];
+function createLabelTable(): LabelTable {
+  return { labels: new Array<undefined>(getNetwork().stops.length), improvedStops: new Set() };
 }
 
-function createRideStep(pattern: Pattern, position: number, otherPosition: number): Step {
-  const fromPosition = Math.min(position, otherPosition);
-  const toPosition = Math.max(position, otherPosition);
-  const minutes = getItem(pattern.offsets, toPosition) - getItem(pattern.offsets, fromPosition);
-  return { kind: "ride", minutes, pattern, fromPosition, toPosition };
+function isImprovement(state: SearchState, table: LabelTable, stop: Stop, cost: number): boolean {
+  return (
+    cost < state.costLimit &&
+    cost < (table.labels[stop.index]?.cost ?? Infinity) &&
+    isStopUsable(stop, state.query.forbiddenObstacles)
+  );
 }
 
-function createTransferStep({ sign }: RailQuery, stop: Stop, { to, minutes }: Transfer): Step {
-  if (stop.station === to.station) return { kind: "interchange", minutes };
-  const [start, end] = sign === 1 ? [stop, to] : [to, stop];
-  return {
-    kind: "walk",
-    minutes,
-    from: { kind: "stop", position: start },
-    to: { kind: "stop", position: end },
-  };
+function storeLabel(table: LabelTable, stop: Stop, label: Label): void {
+  table.labels[stop.index] = label;
+  table.improvedStops.add(stop);
 }
 
-/** Stores `cost` and returns true if it is the best so far at a stop that the person can use. */
-function recordCost(state: SearchState, costs: number[], stop: Stop, cost: number): boolean {
-  const isBetter = cost < state.costLimit && cost < (costs[stop.index] ?? Infinity);
-  if (!isBetter || !isStopUsable(stop, state.forbiddenObstacles)) return false;
-  costs[stop.index] = cost;
-  return true;
-}
-
-function scanPattern(state: SearchState, pattern: Pattern, boardings: Labels, alightings: Labels) {
-  const { sign, timetable } = state;
-  const { stops, offsets } = pattern;
+function scanPattern(state: SearchState, pattern: Pattern, firstPosition: number): void {
+  const { sign, timetable } = state.query;
   let trip: { startCost: number; position: number; label: Label } | undefined;
 
-  for (let count = 0; count < stops.length; count++) {
-    const position = sign === 1 ? count : stops.length - 1 - count;
-    const stop = getItem(stops, position);
-    const offset = offsets[position] ?? 0;
-    const cost = (trip?.startCost ?? Infinity) + sign * offset;
-    if (trip && recordCost(state, state.alightingCosts, stop, cost)) {
-      const { label, position: boardingPosition } = trip;
-      const getSteps = () =>
-        appendSteps(state, label, [createRideStep(pattern, boardingPosition, position)]);
-      alightings.set(stop, { cost, getSteps });
-    }
+  for (let position = firstPosition; ; position += sign) {
+    const stop = pattern.stops[position];
+    const offset = pattern.offsets[position];
+    if (!stop || offset === undefined) return;
 
-    const label = boardings.get(stop);
-    if (label && label.cost <= cost) {
+    const cost = trip ? trip.startCost + sign * offset : Infinity;
+    if (trip && isImprovement(state, state.alightings, stop, cost)) {
+      const move = { kind: "ride", pattern, start: trip.position, end: position } as const;
+      storeLabel(state.alightings, stop, { cost, previous: trip.label, move });
+    }
+    const label = state.boardings.labels[stop.index];
+    if (label && label.cost < cost && label.cost < state.costLimit) {
       const startCost = sign * findTripStart(timetable, pattern, sign * label.cost - offset, sign);
-      trip = { startCost, position, label };
+      if (!trip || startCost < trip.startCost) trip = { startCost, position, label };
     }
   }
 }
 
-function rideTrains(state: SearchState, boardings: Labels): Labels {
-  const patterns = new Set<Pattern>();
-  for (const stop of boardings.keys()) {
-    for (const { pattern } of stop.calls) patterns.add(pattern);
+function rideTrains(state: SearchState): void {
+  const { sign } = state.query;
+  const firstPositions = new Map<Pattern, number>();
+  for (const stop of state.boardings.improvedStops) {
+    for (const { pattern, position } of stop.calls) {
+      const firstPosition = firstPositions.get(pattern) ?? sign * Infinity;
+      if (sign * position < sign * firstPosition) firstPositions.set(pattern, position);
+    }
   }
-  const alightings: Labels = new Map();
-  for (const pattern of patterns) scanPattern(state, pattern, boardings, alightings);
-  return alightings;
+  state.alightings.improvedStops.clear();
+  for (const [pattern, position] of firstPositions) scanPattern(state, pattern, position);
 }
 
-function changeTrains(state: SearchState, alightings: Labels): Labels {
-  const boardings: Labels = new Map();
-  for (const [stop, label] of alightings) {
+function changeTrains(state: SearchState): void {
+  state.boardings.improvedStops.clear();
+  for (const stop of state.alightings.improvedStops) {
+    const previous = getItem(state.alightings.labels, stop.index);
     for (const transfer of stop.transfers) {
-      const cost = label.cost + transfer.minutes;
-      if (!recordCost(state, state.boardingCosts, transfer.to, cost)) continue;
-      const getSteps = () => appendSteps(state, label, [createTransferStep(state, stop, transfer)]);
-      boardings.set(transfer.to, { cost, getSteps });
+      const cost = previous.cost + transfer.minutes;
+      if (!isImprovement(state, state.boardings, transfer.to, cost)) continue;
+      const move = { kind: "transfer", stop, transfer } as const;
+      storeLabel(state.boardings, transfer.to, { cost, previous, move });
     }
   }
-  return boardings;
 }
 
-function followLink(query: RailQuery, label: Label, { steps }: StreetLink): Label {
-  const { timetable, sign } = query;
-  return {
-    cost: sign * findOppositeEndMinute(timetable, steps, sign * label.cost, sign),
-    getSteps: () => appendSteps(query, label, steps),
-  };
+function calculateLinkCost({ timetable, sign }: RailQuery, link: StreetLink, startCost: number) {
+  return sign * findOppositeEndMinute(timetable, link.steps, sign * startCost, sign);
 }
 
-function findTargetLabel(state: SearchState, alightings: Labels): Label | undefined {
+function findTargetLabel({ query, alightings, costLimit }: SearchState): Label | undefined {
   let bestLabel: Label | undefined;
-  for (const link of state.targetLinks) {
-    const label = alightings.get(link.stop);
-    const targetLabel = label && followLink(state, label, link);
-    if (targetLabel && targetLabel.cost < (bestLabel?.cost ?? state.costLimit)) {
-      bestLabel = targetLabel;
+  for (const link of query.targetLinks) {
+    if (!alightings.improvedStops.has(link.stop)) continue;
+    const previous = getItem(alightings.labels, link.stop.index);
+    const cost = calculateLinkCost(query, link, previous.cost);
+    if (cost < (bestLabel?.cost ?? costLimit)) {
+      bestLabel = { cost, previous, move: { kind: "link", link } };
     }
   }
   return bestLabel;
@@ -135,31 +122,28 @@ function findTargetLabel(state: SearchState, alightings: Labels): Label | undefi
 
 /** Returns the best steps for each ride count that beats every smaller ride count. */
 export function searchRail(query: RailQuery, minute: number): Step[][] {
-  const stopCount = getNetwork().stops.length;
+  const { sign } = query;
   const state: SearchState = {
-    ...query,
-    boardingCosts: new Array<number>(stopCount).fill(Infinity),
-    alightingCosts: new Array<number>(stopCount).fill(Infinity),
+    query,
+    boardings: createLabelTable(),
+    alightings: createLabelTable(),
     costLimit: Infinity,
   };
-  const sourceLabel: Label = { cost: query.sign * minute, getSteps: () => [] };
-  let boardings: Labels = new Map();
   for (const link of query.sourceLinks) {
-    const label = followLink(query, sourceLabel, link);
-    if (recordCost(state, state.boardingCosts, link.stop, label.cost)) {
-      boardings.set(link.stop, label);
-    }
+    const cost = calculateLinkCost(query, link, sign * minute);
+    if (!isImprovement(state, state.boardings, link.stop, cost)) continue;
+    storeLabel(state.boardings, link.stop, { cost, previous: null, move: { kind: "link", link } });
   }
 
   const results: Step[][] = [];
-  for (let rideCount = 1; rideCount <= MAX_RIDE_COUNT && boardings.size > 0; rideCount++) {
-    const alightings = rideTrains(state, boardings);
-    const targetLabel = findTargetLabel(state, alightings);
+  for (let rideCount = 1; rideCount <= MAX_RIDE_COUNT; rideCount++) {
+    rideTrains(state);
+    const targetLabel = findTargetLabel(state);
     if (targetLabel) {
-      results.push(targetLabel.getSteps());
+      results.push(listLabelSteps(targetLabel, sign));
       state.costLimit = targetLabel.cost - CHANGE_PENALTY_MINUTES;
     }
-    boardings = changeTrains(state, alightings);
+    changeTrains(state);
   }
   return results;
 }

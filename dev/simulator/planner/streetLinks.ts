@@ -13,7 +13,7 @@ const FEEDER_BUS_STOP_COUNT = 5;
 const STREET_TO_PLATFORM_MINUTES = 2;
 
 export function isStopUsable(stop: Stop, forbiddenObstacles: ObstacleType[]): boolean {
-  return !forbiddenObstacles.some((obstacle) => stop.obstacles.includes(obstacle));
+  return forbiddenObstacles.every((obstacle) => !stop.obstacles.includes(obstacle));
 }
 
 export function createWalkStep(from: Waypoint, to: Waypoint): WalkStep {
