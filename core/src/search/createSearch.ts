@@ -105,10 +105,8 @@ export function createSearch(
   function beginRun(): void {
     const nowMs = dependencies.now();
     controller = new AbortController();
-    if (!prepared || nowMs - prepared.timeMs > MAX_ROUTE_AGE_MS) {
-      prepared = null;
-      run = createIdleRun(plan);
-    }
+    if (prepared && nowMs - prepared.timeMs > MAX_ROUTE_AGE_MS) prepared = null;
+    run = prepared ? { ...run, error: null, failedCount: 0 } : createIdleRun(plan);
     const problem = prepared ? null : findPlanProblem(plan, nowMs);
     if (problem) endRun({ state: "failed", error: problem });
     else void executeRun(createRunContext(controller.signal));

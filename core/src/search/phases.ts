@@ -30,7 +30,8 @@ export interface PreparedSearch {
   /** The time to depart at or arrive by. */
   timeMs: number;
   /** Best estimate first. */
-  candidates: { station: Station; evaluate: Evaluator }[];
+  stations: Station[];
+  evaluate: Evaluator;
   cache: RouteCache;
 }
 
@@ -68,44 +69,33 @@ export async function prepareSearch(
 
   return {
     timeMs,
-    candidates: candidates.map(({ estimatedMinutes, ...station }) => ({
-      station,
-      evaluate: objective.createEvaluator(station, estimatedMinutes),
-    })),
+    stations: candidates.map(({ station }) => station),
+    evaluate: objective.createEvaluator(candidates),
     cache: new Map(),
   };
 }
 
 /** Runs the "routing" phase. It publishes its progress once at first, then whenever that rises. */
 export async function routeCandidates(
-  { candidates, cache }: PreparedSearch,
+  { stations, evaluate, cache }: PreparedSearch,
   { client, now, sendCall, publish }: RunContext,
 ): Promise<Assessment> {
-  const checkedIndexes = new Set<number>();
+  let candidates = stations.map((candidate) => ({ candidate, isChecked: false }));
   let publishedCount: number | null = null;
 
-  function publishProgress({ results, requiredCalls }: Assessment): void {
-    requiredCalls.forEach((calls, index) => {
-      if (calls.length === 0) checkedIndexes.add(index);
-    });
-    if (checkedIndexes.size === publishedCount) return;
-    publishedCount = checkedIndexes.size;
-    publish({
-      state: "routing",
-      error: null,
-      failedCount: 0,
-      checked: checkedIndexes.size,
-      total: candidates.length,
-      results,
-      candidates: candidates.map(({ station }, index) => ({
-        candidate: station,
-        isChecked: checkedIndexes.has(index),
-      })),
-    });
+  function publishProgress({ results, openCandidates }: Assessment): void {
+    // A candidate stays checked even if an expired route reopens it, so the count never falls.
+    candidates = candidates.map((progress, index) =>
+      progress.isChecked || openCandidates.has(index) ? progress : { ...progress, isChecked: true },
+    );
+    const checked = candidates.filter(({ isChecked }) => isChecked).length;
+    if (checked === publishedCount) return;
+    publishedCount = checked;
+    publish({ state: "routing", checked, total: candidates.length, candidates, results });
   }
 
   return checkCandidates({
-    evaluators: candidates.map(({ evaluate }) => evaluate),
+    evaluate,
     cache,
     fetchRoute: (request) => sendCall((signal) => client.fetchRoute(request, signal)),
     now,

@@ -7,8 +7,7 @@ import { MAX_CONCURRENT_CALLS } from "./requests/busyBackoff";
 import { resolveRoute, type RouteCache, type RouteCall } from "./routeCall";
 
 interface SchedulerOptions {
-  /** One per candidate, best estimate first. */
-  evaluators: readonly Evaluator[];
+  evaluate: Evaluator;
   /** Read for routes that are already known, and filled with those fetched. */
   cache: RouteCache;
   /** Resolves with null when the call failed but the run continues. */
@@ -18,19 +17,26 @@ interface SchedulerOptions {
 }
 
 /**
- * Orders the required calls for sending. The five best estimates send all their calls at once, to
- * establish a cutoff score early. Any other candidate sends one call at a time, because each
- * response may prune it; its further calls only fill capacity that would be idle.
+ * Orders the calls of the open candidates, best predicted score first. Until there are five
+ * results, the leading candidates send all their calls at once, to establish a cutoff score early.
+ * Any other candidate sends one call at a time, because each response may prune it. Capacity that
+ * is still idle goes to the calls that pruning is not predicted to save.
  */
-function orderCalls(requiredCalls: readonly RouteCall[][]): RouteCall[] {
-  const leading = requiredCalls.slice(0, MAX_RESULT_COUNT);
-  const trailing = requiredCalls.slice(MAX_RESULT_COUNT);
-  return [...leading, ...trailing.map((calls) => calls.slice(0, 1)), ...trailing].flat();
+function orderCalls({ results, cutoffScore, openCandidates }: Assessment): RouteCall[] {
+  const callLists = [...openCandidates.values()]
+    .sort((first, second) => first.predictedScore - second.predictedScore)
+    .map(({ missingCalls }) => missingCalls);
+  const leadingCalls = callLists.slice(0, MAX_RESULT_COUNT - results.length).flat();
+  const nextCalls = callLists.flatMap((calls) => calls.slice(0, 1));
+  const likelyCalls = callLists
+    .flat()
+    .filter(({ predictedBound }) => predictedBound <= cutoffScore);
+  return [...leadingCalls, ...nextCalls, ...likelyCalls].map(({ call }) => call);
 }
 
 /** Fetches routes, six at a time, until no further call can change the top five. */
 export async function checkCandidates(options: SchedulerOptions): Promise<Assessment> {
-  const { evaluators, cache, fetchRoute, now, onProgress } = options;
+  const { evaluate, cache, fetchRoute, now, onProgress } = options;
   const callsInFlight = new Map<string, Promise<void>>();
   const failedKeys = new Set<string>();
 
@@ -44,14 +50,12 @@ export async function checkCandidates(options: SchedulerOptions): Promise<Assess
   for (;;) {
     // Every candidate is evaluated afresh: under "arriveBy", a route expires when its start passes.
     const nowMs = now();
-    const getRoute = (call: RouteCall) => resolveRoute(call, cache, nowMs);
-    const evaluations = evaluators.map((evaluate) => evaluate(getRoute));
+    const evaluations = evaluate((call) => resolveRoute(call, cache, nowMs));
     const assessment = assessCandidates(evaluations, failedKeys);
     onProgress(assessment);
+    if (assessment.openCandidates.size === 0) return assessment;
 
-    const calls = orderCalls(assessment.requiredCalls);
-    if (calls.length === 0) return assessment;
-    for (const call of calls) {
+    for (const call of orderCalls(assessment)) {
       if (callsInFlight.size === MAX_CONCURRENT_CALLS) break;
       if (!callsInFlight.has(call.key)) callsInFlight.set(call.key, sendCall(call));
     }

@@ -1,7 +1,7 @@
 import type { FoundRoute } from "../model";
 import { sumBy } from "./sumBy";
 
-type ScoredRoute = Pick<FoundRoute, "minutes" | "walkMinutes" | "changes">;
+export type ScoredRoute = Pick<FoundRoute, "minutes" | "walkMinutes" | "changes">;
 
 const WALK_WEIGHT = 0.5;
 const CHANGE_WEIGHT = 3;

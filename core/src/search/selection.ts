@@ -1,6 +1,6 @@
 import type { SearchArea } from "../model";
 import type { CandidatesRequest, EstimatedCandidate } from "../proxy";
-import type { Objective } from "./objectives/objective";
+import type { Objective, SelectedCandidate } from "./objectives/objective";
 import { compareStations } from "./ranking";
 import { calculateSearchArea } from "./searchArea";
 
@@ -10,21 +10,25 @@ const MAX_CANDIDATE_COUNT = 30;
 export interface Selection {
   area: SearchArea;
   /** In ascending order of estimated score. */
-  candidates: EstimatedCandidate[];
+  candidates: SelectedCandidate[];
 }
 
 /** Keeps up to 30 stations: interchanges first, and the best estimates within each tier. */
 function limitCandidates(stations: EstimatedCandidate[], objective: Objective) {
   const ordered = stations
-    .map((station) => ({ station, score: objective.estimateScore(station.estimatedMinutes) }))
-    .sort((a, b) => a.score - b.score || compareStations(a.station, b.station))
-    .map(({ station }) => station);
+    .map(({ estimatedMinutes, ...station }) => {
+      return { station, estimatedMinutes, score: objective.estimateScore(estimatedMinutes) };
+    })
+    .sort(
+      (first, second) =>
+        first.score - second.score || compareStations(first.station, second.station),
+    );
   const tiered = [
-    ...ordered.filter(({ kind }) => kind === "interchange"),
-    ...ordered.filter(({ kind }) => kind === "station"),
+    ...ordered.filter(({ station }) => station.kind === "interchange"),
+    ...ordered.filter(({ station }) => station.kind === "station"),
   ];
   const selected = new Set(tiered.slice(0, MAX_CANDIDATE_COUNT));
-  return ordered.filter((station) => selected.has(station));
+  return ordered.filter((candidate) => selected.has(candidate));
 }
 
 /** Selects the candidates in the search area, whose radius doubles once below five stations. */

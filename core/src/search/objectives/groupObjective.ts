@@ -1,21 +1,55 @@
-import type { PersonRoute } from "../../model";
+import type { PersonRoute, Station } from "../../model";
 import { createResult } from "../ranking";
-import { createRouteCall, type RouteCall, type Schedule } from "../routeCall";
-import { calculateScore, calculateScoreBound } from "../score";
-import { createOrigin, type Objective, type Traveller } from "./objective";
-
-interface Trip {
-  personId: string;
-  call: RouteCall;
-  estimatedMinutes: number;
-}
+import { createRouteCall, type Schedule } from "../routeCall";
+import { calculateScore, calculateScoreBound, type ScoredRoute } from "../score";
+import {
+  createOrigin,
+  type Evaluation,
+  type MissingCall,
+  type Objective,
+  type RouteLookup,
+  type Traveller,
+} from "./objective";
+import { createRoutePredictor, type RoutePredictor, type Trip } from "./routePredictor";
 
 /** The slowest and the fastest trip reveal the spread. The others follow, slowest first. */
-function prioritizeCalls(trips: readonly Trip[]): RouteCall[] {
-  const calls = [...trips]
-    .sort((first, second) => second.estimatedMinutes - first.estimatedMinutes)
-    .map(({ call }) => call);
-  return [...calls.slice(0, 1), ...calls.slice(-1), ...calls.slice(1, -1)];
+function prioritizeTrips(trips: readonly Trip[], predictRoute: RoutePredictor): Trip[] {
+  const sorted = [...trips].sort(
+    (first, second) => predictRoute(second).minutes - predictRoute(first).minutes,
+  );
+  sorted.splice(1, 0, ...sorted.splice(-1));
+  return sorted;
+}
+
+function evaluateCandidate(
+  { station, trips }: { station: Station; trips: Trip[] },
+  getRoute: RouteLookup,
+  predictRoute: RoutePredictor,
+): Evaluation {
+  const routes: PersonRoute[] = [];
+  for (const { personId, call } of trips) {
+    const route = getRoute(call);
+    if (route?.status === "noRoute") return { status: "dropped" };
+    if (route) routes.push({ personId, ...route });
+  }
+  if (routes.length === trips.length) {
+    return { status: "complete", result: createResult(station, routes, calculateScore(routes)) };
+  }
+
+  const predictedRoutes: ScoredRoute[] = [...routes];
+  const missingCalls: MissingCall[] = [];
+  for (const trip of prioritizeTrips(trips, predictRoute)) {
+    if (getRoute(trip.call)) continue;
+    const predictedBound = calculateScoreBound(predictedRoutes, trips.length);
+    missingCalls.push({ call: trip.call, predictedBound });
+    predictedRoutes.push(predictRoute(trip));
+  }
+  return {
+    status: "incomplete",
+    scoreBound: calculateScoreBound(routes, trips.length),
+    predictedScore: calculateScore(predictedRoutes),
+    missingCalls,
+  };
 }
 
 /** Minimises `calculateScore` over one route per traveller. */
@@ -26,30 +60,20 @@ export function createGroupObjective(travellers: Traveller[], schedule: Schedule
     estimateScore: (estimatedMinutes) =>
       calculateScore(estimatedMinutes.map((minutes) => ({ minutes, walkMinutes: 0, changes: 0 }))),
 
-    createEvaluator(station, estimatedMinutes) {
-      const trips = travellers.map((traveller, index) => ({
-        personId: traveller.id,
-        call: createRouteCall(traveller, traveller.place, station, schedule),
-        estimatedMinutes: estimatedMinutes[index] ?? 0,
+    createEvaluator(selectedCandidates) {
+      const candidates = selectedCandidates.map(({ station, estimatedMinutes }) => ({
+        station,
+        trips: travellers.map((traveller, index) => ({
+          personId: traveller.id,
+          call: createRouteCall(traveller, traveller.place, station, schedule),
+          estimatedMinutes: estimatedMinutes[index] ?? 0,
+        })),
       }));
-      const calls = prioritizeCalls(trips);
+      const allTrips = candidates.flatMap(({ trips }) => trips);
 
       return (getRoute) => {
-        const routes: PersonRoute[] = [];
-        for (const { personId, call } of trips) {
-          const route = getRoute(call);
-          if (route?.status === "noRoute") return { status: "dropped" };
-          if (route) routes.push({ personId, ...route });
-        }
-        if (routes.length < trips.length) {
-          return {
-            status: "incomplete",
-            scoreBound: calculateScoreBound(routes, trips.length),
-            missingCalls: calls.filter((call) => !getRoute(call)),
-          };
-        }
-        const result = createResult(station, routes, calculateScore(routes));
-        return { status: "complete", result };
+        const predictRoute = createRoutePredictor(allTrips, getRoute);
+        return candidates.map((candidate) => evaluateCandidate(candidate, getRoute, predictRoute));
       };
     },
   };

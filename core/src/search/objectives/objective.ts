@@ -5,27 +5,44 @@ import type { RouteCall } from "../routeCall";
 
 export type Traveller = Person & { place: Place };
 
-/** What the routes that are known so far prove about one candidate. */
-export type Evaluation =
-  | { status: "dropped" }
-  | { status: "complete"; result: UnrankedResult }
-  | {
-      status: "incomplete";
-      /** The final score cannot be lower. */
-      scoreBound: number;
-      /** The calls that can be sent now, those most likely to raise `scoreBound` first. */
-      missingCalls: RouteCall[];
-    };
+export interface SelectedCandidate {
+  station: Station;
+  /** One value per entry of `Objective.origins`. */
+  estimatedMinutes: number[];
+}
 
-/** `getRoute` returns undefined for a route that has yet to be fetched. */
-export type Evaluator = (getRoute: (call: RouteCall) => Route | undefined) => Evaluation;
+export interface MissingCall {
+  call: RouteCall;
+  /** The score bound that is predicted once the calls before this one have returned. */
+  predictedBound: number;
+}
+
+/** Predictions only order the calls. Pruning uses `scoreBound` alone. */
+export interface IncompleteEvaluation {
+  status: "incomplete";
+  /** The final score cannot be lower. */
+  scoreBound: number;
+  predictedScore: number;
+  /** The calls that can be sent now, those most likely to raise `scoreBound` first. */
+  missingCalls: MissingCall[];
+}
+
+/** What the routes that are known so far show about one candidate. */
+export type Evaluation =
+  { status: "dropped" } | { status: "complete"; result: UnrankedResult } | IncompleteEvaluation;
+
+/** Returns undefined for a route that has yet to be fetched. */
+export type RouteLookup = (call: RouteCall) => Route | undefined;
+
+/** Returns one evaluation per candidate, in their order. */
+export type Evaluator = (getRoute: RouteLookup) => Evaluation[];
 
 /** What a search minimises. Selection, scheduling and failure handling take it as a parameter. */
 export interface Objective {
-  /** The points that define the search area. Each `estimatedMinutes` array follows their order. */
+  /** The points that define the search area. */
   origins: CandidatesRequest["origins"];
   estimateScore(estimatedMinutes: readonly number[]): number;
-  createEvaluator(station: Station, estimatedMinutes: readonly number[]): Evaluator;
+  createEvaluator(candidates: readonly SelectedCandidate[]): Evaluator;
 }
 
 export function createOrigin({ place, mode }: Traveller): Objective["origins"][number] {

@@ -2,7 +2,7 @@ import type { Coordinates } from "@evenway/core";
 import { mapStationsByStopId, type IndexedStation, type StationIndex } from "../stationIndex";
 import { calculateDistanceKm, createLocator, type Locator } from "./locator";
 import type { Edge, GraphNode } from "./shortestPaths";
-import { estimateStreetMinutes, getRailProfile } from "./travelTimes";
+import { BOARDING_MINUTES, estimateRailMinutes, estimateStreetMinutes } from "./travelTimes";
 
 /** Each point is linked by street to this many of its nearest stations. */
 const STREET_LINK_COUNT = 8;
@@ -41,14 +41,13 @@ export function buildTransitGraph(index: StationIndex): TransitGraph {
   let nodeCount = nodes.length;
 
   function addRoute(stops: StationNode[], mode: string): void {
-    const { boardingMinutes, minutesPerStop, minutesPerKm } = getRailProfile(mode);
     let previous: { stop: StationNode; train: GraphNode } | null = null;
     for (const stop of stops) {
       const train: GraphNode = { id: nodeCount++, edges: [{ target: stop, minutes: 0 }] };
-      stop.edges.push({ target: train, minutes: boardingMinutes });
+      stop.edges.push({ target: train, minutes: BOARDING_MINUTES });
       previous?.train.edges.push({
         target: train,
-        minutes: minutesPerStop + minutesPerKm * calculateDistanceKm(previous.stop, stop),
+        minutes: estimateRailMinutes(calculateDistanceKm(previous.stop, stop), mode),
       });
       previous = { stop, train };
     }

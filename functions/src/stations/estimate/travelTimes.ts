@@ -1,34 +1,31 @@
 import { NATIONAL_RAIL_MODE } from "../../tfl/modes";
 
-interface RailProfile {
-  /** The wait for a train, and the walk to its platform. */
-  boardingMinutes: number;
-  /** Dwell, braking and acceleration at each stop. */
-  minutesPerStop: number;
-  minutesPerKm: number;
-}
+// Every distance here is a straight line, so the rates include the detours of streets and tracks.
 
-const METRO_PROFILE: RailProfile = { boardingMinutes: 5, minutesPerStop: 1, minutesPerKm: 1 };
-const MAIN_LINE_PROFILE: RailProfile = {
-  boardingMinutes: 8,
-  minutesPerStop: 1.5,
-  minutesPerKm: 0.7,
-};
-const MAIN_LINE_MODES = [NATIONAL_RAIL_MODE, "elizabeth-line", "overground"];
+/** The walk to a platform and the wait for a train. */
+export const BOARDING_MINUTES = 5;
 
-const WALK_MINUTES_PER_KM = 15;
+const WALK_MINUTES_PER_KM = 20;
 const BUS_WAIT_MINUTES = 8;
-const BUS_MINUTES_PER_KM = 5;
+const BUS_MINUTES_PER_KM = 4;
 
+const METRO_MINUTES_AT_ONE_KM = 2;
+const MAIN_LINE_MINUTES_AT_ONE_KM = 2.5;
 const DRIVE_MINUTES_AT_ONE_KM = 5.5;
-/** Below 1, because longer drives use faster roads. */
-const DRIVE_DISTANCE_EXPONENT = 0.7;
+/** Below 1, because trains and cars average a higher speed over a longer run. */
+const DISTANCE_EXPONENT = 0.7;
 
-export function getRailProfile(mode: string): RailProfile {
-  return MAIN_LINE_MODES.includes(mode) ? MAIN_LINE_PROFILE : METRO_PROFILE;
+const MAIN_LINE_MODES = [NATIONAL_RAIL_MODE, "overground"];
+
+/** The run time between two consecutive stops of a line with the TfL mode id `mode`. */
+export function estimateRailMinutes(distanceKm: number, mode: string): number {
+  const minutesAtOneKm = MAIN_LINE_MODES.includes(mode)
+    ? MAIN_LINE_MINUTES_AT_ONE_KM
+    : METRO_MINUTES_AT_ONE_KM;
+  return minutesAtOneKm * distanceKm ** DISTANCE_EXPONENT;
 }
 
-/** The faster of walking and taking a bus over a straight-line distance. */
+/** The faster of walking and taking a bus. */
 export function estimateStreetMinutes(distanceKm: number): number {
   return Math.min(
     WALK_MINUTES_PER_KM * distanceKm,
@@ -37,5 +34,5 @@ export function estimateStreetMinutes(distanceKm: number): number {
 }
 
 export function estimateDriveMinutes(distanceKm: number): number {
-  return DRIVE_MINUTES_AT_ONE_KM * distanceKm ** DRIVE_DISTANCE_EXPONENT;
+  return DRIVE_MINUTES_AT_ONE_KM * distanceKm ** DISTANCE_EXPONENT;
 }
