@@ -1,3 +1,1 @@
-const { expo } = require("../../app.json");
-
-module.exports = { name: expo.name, slug: expo.slug, platforms: ["web"] };
+module.exports = { name: "Evenway", slug: "evenway", platforms: ["web"] };

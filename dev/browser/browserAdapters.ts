@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { expo } from "../../app.json";
+import { version } from "../../package.json";
 import type {
   AppDependencies,
   LinkProvider,
@@ -76,5 +76,5 @@ export const browserAdapters = {
   playHaptic: () => undefined,
   MapView: BrowserMap,
   TimePicker: BrowserTimePicker,
-  appVersion: expo.version,
+  appVersion: version,
 } satisfies Partial<AppDependencies>;

@@ -1,6 +1,10 @@
-const { expo } = require("../../app.json");
+const { version } = require("../../package.json");
 
-const { name, slug, version, scheme, platforms, userInterfaceStyle } = expo;
-
-// Expo Go ignores config plugins and native settings, so only these fields are passed on.
-module.exports = { name, slug, version, scheme, platforms, userInterfaceStyle };
+// Expo Go ignores the config plugins and native settings of the root app config.
+module.exports = {
+  name: "Evenway",
+  slug: "evenway",
+  version,
+  platforms: ["ios", "android"],
+  userInterfaceStyle: "automatic",
+};
