@@ -27,11 +27,10 @@ export function createWalkStep(from: Waypoint, to: Waypoint): WalkStep {
 /** Creates a walk to a bus stop, a bus ride, and a walk to `to`. */
 export function createBusSteps(from: Waypoint, to: Waypoint): Step[] {
   const bus = createBusStep(from.position, to.position);
-  return [
-    createWalkStep(from, { kind: "busStop", position: bus.from }),
-    bus,
-    createWalkStep({ kind: "busStop", position: bus.to }, to),
-  ];
+  const steps = [createWalkStep(from, { kind: "busStop", position: bus.from }), bus];
+  // As at TfL, a journey to a station id can end at that station's bus stop.
+  if (to.kind === "street" && to.position.station) return steps;
+  return [...steps, createWalkStep({ kind: "busStop", position: bus.to }, to)];
 }
 
 /** Lists the ways from an origin to nearby platforms, or from nearby platforms to a destination. */

@@ -14,7 +14,7 @@ export interface BusStop extends Coordinates {
 }
 
 export type Waypoint =
-  | { kind: "street"; position: Coordinates }
+  | { kind: "street"; position: Endpoint }
   | { kind: "stop"; position: Stop }
   | { kind: "busStop"; position: BusStop };
 

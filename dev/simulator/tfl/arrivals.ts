@@ -5,6 +5,7 @@ import { findBusDeparture, parseBusStopId } from "../planner/buses";
 import type { BusStop } from "../planner/types";
 import type { ProviderRequest, ProviderResponse } from "../server/types";
 import { createUnknownStopError } from "./errors";
+import { formatVia } from "./stopPoints";
 import { describeBusRoute, formatBusStopName } from "./streetNames";
 import {
   formatCallStops,
@@ -29,8 +30,9 @@ function formatTimes(expectedMs: number, timestampMs: number) {
 }
 
 function formatTrainPredictions(call: TrainCall, timestampMs: number): object[] {
-  const { pattern, stop, destination, tripNumber, expectedMs } = call;
+  const { pattern, position, stop, destination, tripNumber, expectedMs } = call;
   const { line, direction } = pattern;
+  const via = formatVia(pattern, position).replace("Charing Cross", "CX");
   const prediction = {
     // As at TfL, the id is not unique.
     id: String(hashToInteger(`${stop.naptanId}/${line.id}`, 2 ** 31)),
@@ -41,14 +43,18 @@ function formatTrainPredictions(call: TrainCall, timestampMs: number): object[] 
     modeName: line.mode,
     platformName: direction === "outbound" ? "Platform 1" : "Platform 2",
     direction,
-    towards: line.mode === "tube" ? destination.name : "",
+    towards: line.mode === "tube" ? `${destination.name}${via}` : "",
     ...formatTimes(expectedMs, timestampMs),
   };
 
   // A terminus lists each terminating train once per platform, and no departing train.
   if (call.isOrigin) return [];
   if (call.isTerminating) {
-    return [1, 2].map((n) => ({ ...prediction, direction: "", platformName: `Platform ${n}` }));
+    return [1, 2].map((platformNumber) => ({
+      ...prediction,
+      direction: "",
+      platformName: `Platform ${platformNumber}`,
+    }));
   }
   if (line.mode !== "tube" || tripNumber % UNIDENTIFIED_TRAIN_ODDS !== 0) return [prediction];
   // An extra train that is not in the timetable, so every planned train stays identifiable.

@@ -15,7 +15,7 @@ import {
   formatStopPoint,
   formatWaypoint,
 } from "./journeyPoints";
-import { formatLineIdentifier, formatStopName } from "./stopPoints";
+import { formatLineIdentifier, formatStopName, formatVia } from "./stopPoints";
 import { describeBusRoute, formatBusStopName } from "./streetNames";
 
 /** London wall-clock time with no offset. */
@@ -51,6 +51,8 @@ function describeWalk({ from, to }: WalkStep) {
     path: { lineString: formatLineString([from.position, to.position]), stopPoints: [] },
     routeOptions: [{ name: "", directions: [""], direction: "" }],
     distance: Math.round(calculateDistanceMeters(from.position, to.position)),
+    // On a walking leg, this time is already part of `duration`.
+    ...(to.kind === "stop" && { interChangeDuration: "2", interChangePosition: "IDEST" }),
     obstacles: [],
     disruptions: [],
   };
@@ -111,7 +113,7 @@ function describeRide({ pattern, fromPosition, toPosition }: RideStep, departure
     routeOptions: [
       {
         name: line.name,
-        directions: [formatStopName(terminus)],
+        directions: [`${formatStopName(terminus)}${formatVia(pattern, fromPosition)}`],
         lineIdentifier: formatLineIdentifier(line),
         direction: direction === "inbound" ? "Inbound" : "Outbound",
       },

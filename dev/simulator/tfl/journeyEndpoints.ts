@@ -1,4 +1,3 @@
-import { calculateDistanceMeters } from "@evenway/core";
 import { hashToInteger } from "../hash";
 import { getNetwork } from "../network/getNetwork";
 import type { Endpoint } from "../planner/types";
@@ -45,7 +44,6 @@ export function isFailingOrigin(origin: Endpoint, hasAccessPreference: boolean):
     .findNearbyStops(origin, STATION_CENTRE_METERS)
     .some(
       ({ station }) =>
-        calculateDistanceMeters(origin, station) <= STATION_CENTRE_METERS &&
-        (station.name === KNOWN_FAILING_STATION_NAME || hashToInteger(station.id, 100) < percent),
+        station.name === KNOWN_FAILING_STATION_NAME || hashToInteger(station.id, 100) < percent,
     );
 }

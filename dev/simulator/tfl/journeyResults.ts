@@ -44,7 +44,8 @@ const lowerCaseText = z.string().toLowerCase();
 const querySchema = z.object({
   date: z
     .string()
-    .transform((date) => date.replace(/^(\d{4})(\d{2})(\d{2})$|^.*$/, "$1-$2-$3"))
+    .regex(/^\d{8}$/)
+    .transform((date) => `${date.slice(0, 4)}-${date.slice(4, 6)}-${date.slice(6)}`)
     .pipe(z.iso.date())
     .optional(),
   time: z

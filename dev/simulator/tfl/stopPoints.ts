@@ -1,4 +1,4 @@
-import type { Line, Station, Stop, StopType } from "../network/types";
+import type { Line, Pattern, Station, Stop, StopType } from "../network/types";
 
 const NAME_SUFFIXES: Record<StopType, string> = {
   tube: "Underground Station",
@@ -6,6 +6,19 @@ const NAME_SUFFIXES: Record<StopType, string> = {
   tram: "Tram Stop",
   rail: "Rail Station",
 };
+
+/** The stops that distinguish two branches of a line that have the same destination. */
+const VIA_STOP_NAMES: Partial<Record<string, string[]>> = {
+  central: ["Newbury Park"],
+  northern: ["Bank", "Charing Cross"],
+};
+
+/** Returns a suffix such as " via Bank" if that stop comes after `position`, and otherwise "". */
+export function formatVia({ line, stops }: Pattern, position: number): string {
+  const viaNames = VIA_STOP_NAMES[line.id] ?? [];
+  const viaStop = stops.slice(position + 1).find(({ name }) => viaNames.includes(name));
+  return viaStop ? ` via ${viaStop.name}` : "";
+}
 
 export function formatStopName({ name, stopType }: Stop): string {
   return `${name.replace(/ Rail$/, "")} ${NAME_SUFFIXES[stopType]}`;

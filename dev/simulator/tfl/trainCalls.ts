@@ -11,6 +11,7 @@ const MAX_DELAY_SECONDS = 40;
 /** One train of the journey planner's timetable at one stop. */
 export interface TrainCall {
   pattern: Pattern;
+  position: number;
   stop: Stop;
   destination: Stop;
   isOrigin: boolean;
@@ -54,6 +55,7 @@ export function listTrainCalls(naptanId: string, fromMs: number, toMs: number): 
         const tripNumber = hashToInteger(`${pattern.index}/${start}`, 1000);
         return {
           pattern,
+          position,
           stop: getItem(pattern.stops, position),
           destination: getLastItem(pattern.stops),
           isOrigin: position === 0,
