@@ -43,7 +43,7 @@ export interface RideStep {
 /** A part of a journey that has no clock time yet. An interchange is a walk inside a station. */
 export type Step = WalkStep | BusStep | RideStep | { kind: "interchange"; minutes: number };
 
-export interface ScheduledStep {
+interface ScheduledStep {
   step: Step;
   departureMinute: number;
 }
