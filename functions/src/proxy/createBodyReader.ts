@@ -1,6 +1,5 @@
-import { promisify } from "node:util";
 import { ProxyError } from "@evenway/core";
-import { json, type Request, type Response } from "express";
+import { json, type Request, type RequestHandler, type Response } from "express";
 import type { z } from "zod";
 
 function getErrorStatus(error: unknown): unknown {
@@ -9,7 +8,7 @@ function getErrorStatus(error: unknown): unknown {
 
 /** Creates the reader of JSON request bodies. Its errors name fields but never quote values. */
 export function createBodyReader(maxBodyBytes: number) {
-  const parseJsonBody = promisify(json({ limit: maxBodyBytes }));
+  const parseJsonBody: RequestHandler = json({ limit: maxBodyBytes });
   const createSizeError = () =>
     new ProxyError("payloadTooLarge", `The body exceeds ${maxBodyBytes} bytes`);
 
@@ -17,12 +16,11 @@ export function createBodyReader(maxBodyBytes: number) {
     // Cloud Functions has already read and parsed the body, with a far higher limit of its own.
     const rawBody = "rawBody" in request ? request.rawBody : undefined;
     if (Buffer.isBuffer(rawBody) && rawBody.length > maxBodyBytes) throw createSizeError();
-    try {
-      await parseJsonBody(request, response);
-    } catch (error) {
-      if (getErrorStatus(error) === 413) throw createSizeError();
-      throw new ProxyError("invalidRequest", "The body is not valid JSON");
-    }
+    const error = await new Promise<unknown>((resolve) =>
+      parseJsonBody(request, response, resolve),
+    );
+    if (getErrorStatus(error) === 413) throw createSizeError();
+    if (error) throw new ProxyError("invalidRequest", "The body is not valid JSON");
     const result = schema.safeParse(request.body);
     if (result.success) return result.data;
     const problems = result.error.issues.map(

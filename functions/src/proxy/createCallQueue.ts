@@ -15,7 +15,7 @@ export type CallQueue = (signal?: AbortSignal) => Promise<void>;
  */
 export function createCallQueue(limit: RateLimit, maxWaitMs: number): CallQueue {
   const burstSize = Math.max(1, Math.floor(limit.count / MIN_BURSTS_PER_WINDOW));
-  const intervalMs = limit.windowMs / Math.floor(limit.count / burstSize);
+  const intervalMs = Math.ceil(limit.windowMs / Math.floor(limit.count / burstSize));
   const queue = new PQueue({ intervalCap: burstSize, interval: intervalMs, strict: true });
 
   return (signal) => {
@@ -26,7 +26,7 @@ export function createCallQueue(limit: RateLimit, maxWaitMs: number): CallQueue 
     // `size` counts only waiting calls, so it is 0 if this call started immediately.
     const waitMs = Math.ceil(queue.size / burstSize) * intervalMs;
     if (waitMs > maxWaitMs) {
-      const message = `The provider queue wait of ${Math.ceil(waitMs)} ms exceeds ${maxWaitMs} ms`;
+      const message = `The provider queue wait of ${waitMs} ms exceeds ${maxWaitMs} ms`;
       overflow.abort(new ProxyError("busy", message, waitMs - maxWaitMs));
     }
     return started;

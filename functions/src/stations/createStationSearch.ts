@@ -64,6 +64,7 @@ export function createStationSearch(stations: IndexedStation[]): (query: string)
     searchOptions: { combineWith: "AND", tokenize: splitWords, processTerm: (word) => word },
   });
   index.addAll(entries);
+  const canonicalNames = new Set(entries.map(({ canonicalName }) => canonicalName));
 
   function findStations(text: string, options: SearchOptions, maxTier = OTHER_TIER): Station[] {
     const canonicalText = formatCanonicalName(text);
@@ -75,7 +76,10 @@ export function createStationSearch(stations: IndexedStation[]): (query: string)
   }
 
   return (query) => {
-    const text = splitWords(query).join(" ").replace(STATION_SUFFIX, "");
+    // A suffix can be part of the name: "Bethnal Green (Overground)".
+    const isWholeName = canonicalNames.has(formatCanonicalName(query));
+    const fullText = splitWords(query).join(" ");
+    const text = isWholeName ? fullText : fullText.replace(STATION_SUFFIX, "");
     // From the strictest interpretation to the most tolerant. The first with a match decides.
     const interpretations = [
       findStations(text, PREFIX_OPTIONS),

@@ -5,7 +5,7 @@ import type { TflLeg, TflPoint } from "./journeySchema";
 import { BUS_MODE, isHubId, RAIL_MODES } from "./modes";
 import type { TimedLeg } from "./resolveJourneyTimes";
 
-/** TfL gives a coordinate endpoint one of these codes, and a nearby street address as its name. */
+/** The placeholder code of a coordinate origin. A coordinate destination has no code. */
 const COORDINATE_ICS_CODE = /^9999999\d$/;
 /** A platform id, such as 9100LIVSTLL1 in the station 910GLIVSTLL. */
 const PLATFORM_ID = /^(9[14]0)0(\w+?)\d?$/;
@@ -32,6 +32,11 @@ export function listDisruptions({ disruptions, plannedWorks }: TflLeg): string[]
   return [...new Set(texts.filter(Boolean))];
 }
 
+/** TfL names a coordinate endpoint after a nearby street address, which is not the user's place. */
+function isCoordinatePoint({ naptanId, individualStopId, icsCode }: TflPoint): boolean {
+  return !naptanId && !individualStopId && (!icsCode || COORDINATE_ICS_CODE.test(icsCode));
+}
+
 /** The id that live arrivals are listed under. Hubs and bus stop groups have none. */
 function findStopId(point: TflPoint | undefined, mode: string): string | null {
   const { naptanId, individualStopId } = point ?? {};
@@ -54,8 +59,8 @@ export function convertLeg(
 ): Leg {
   const mode = getLegMode(leg);
   const cleanName = RAIL_MODES.includes(mode) ? cleanStationName : cleanStopName;
-  const getPointName = (point?: TflPoint) =>
-    COORDINATE_ICS_CODE.test(point?.icsCode ?? "") ? "" : cleanName(point?.commonName ?? "");
+  const getPointName = (point: TflPoint = {}) =>
+    mode === WALKING_LEG_MODE && isCoordinatePoint(point) ? "" : cleanName(point.commonName ?? "");
   const minutes = (arrivalMs - departureMs) / MINUTE_MS;
   const walkingLeg: Leg = {
     mode,

@@ -11,7 +11,7 @@ const PREDICTION_MODES = ["tube", "dlr", "tram", BUS_MODE];
 const DEPARTURE_MODES = ["overground", "elizabeth-line"];
 /** The only National Rail operator for which TfL has live data. */
 const THAMESLINK_LINE_ID = "thameslink";
-/** Rows with the same destination within this interval are one vehicle, listed per platform. */
+/** One vehicle can be listed once per platform, at times that differ by less than this. */
 const DUPLICATE_INTERVAL_MS = 30 * SECOND_MS;
 
 interface ArrivalsDependencies {
@@ -47,11 +47,12 @@ function createHints(
   const upcoming = services
     .filter(({ timeMs }) => timeMs >= nowMs)
     .sort((first, second) => first.timeMs - second.timeMs);
-  const isDuplicate = ({ destinationName, timeMs }: LiveService, index: number) =>
+  const isDuplicate = ({ vehicleId, destinationName, timeMs }: LiveService, index: number) =>
     upcoming
       .slice(0, index)
       .some(
         (earlier) =>
+          earlier.vehicleId === vehicleId &&
           earlier.destinationName === destinationName &&
           timeMs - earlier.timeMs < DUPLICATE_INTERVAL_MS,
       );

@@ -1,5 +1,8 @@
 import {
   formatLondonDateTime,
+  HOUR_MS,
+  listLondonInstants,
+  MINUTE_MS,
   NO_ROUTE,
   type Route,
   type RouteEndpoint,
@@ -15,8 +18,8 @@ import { parseJourneyResponse } from "./parseJourneyResponse";
 /** About 50 m north. TfL finds no journey from some exact points, such as station centres. */
 const RETRY_LATITUDE_OFFSET = 0.00045;
 
-function createJourneyQuery(request: RouteRequest): Record<string, string> {
-  const digits = formatLondonDateTime(getBoundTimeMs(request)).replace(/\D/g, "");
+function createJourneyQuery(request: RouteRequest, timeMs: number): Record<string, string> {
+  const digits = formatLondonDateTime(timeMs).replace(/\D/g, "");
   const accessibilityPreference = formatAccessPreference(request);
   return {
     date: digits.slice(0, 8),
@@ -27,6 +30,18 @@ function createJourneyQuery(request: RouteRequest): Record<string, string> {
     nationalSearch: "true",
     ...(accessibilityPreference && { accessibilityPreference }),
   };
+}
+
+/**
+ * Lists the times to ask TfL for, until one gives a route. TfL can read a time in the repeated
+ * autumn hour as its other occurrence, so the nearest permitted minute outside that hour follows.
+ */
+function listQueryTimes(request: RouteRequest): number[] {
+  const boundMs = getBoundTimeMs(request);
+  const [firstMs, secondMs] = listLondonInstants(formatLondonDateTime(boundMs));
+  if (secondMs === undefined) return [boundMs];
+  const startMs = firstMs - (firstMs % HOUR_MS);
+  return [boundMs, request.timing === "arriveBy" ? startMs - MINUTE_MS : startMs + 2 * HOUR_MS];
 }
 
 function formatJourneyPath({ origin, destination }: RouteRequest, latitudeOffset: number): string {
@@ -49,8 +64,8 @@ export function createTransitRouter(
     return { ...endpoint, stopId: station?.icsCode ?? station?.stopPoints[0]?.id ?? null };
   }
 
-  async function fetchJourney(request: RouteRequest, signal: AbortSignal): Promise<Route> {
-    const query = createJourneyQuery(request);
+  async function fetchJourney(request: RouteRequest, timeMs: number, signal: AbortSignal) {
+    const query = createJourneyQuery(request, timeMs);
     const path = formatJourneyPath(request, 0);
     const movedPath = formatJourneyPath(request, RETRY_LATITUDE_OFFSET);
     let result = await fetchTfl(path, query, signal);
@@ -60,21 +75,26 @@ export function createTransitRouter(
     return result.isRefused ? NO_ROUTE : parseJourneyResponse(result.body, request);
   }
 
+  async function fetchRoute(request: RouteRequest, signal: AbortSignal): Promise<Route> {
+    for (const timeMs of listQueryTimes(request)) {
+      const route = await fetchJourney(request, timeMs, signal);
+      if (route.status !== "noRoute") return route;
+    }
+    return NO_ROUTE;
+  }
+
   return async (clientRequest, signal) => {
     const request = {
       ...clientRequest,
       origin: await resolveEndpoint(clientRequest.origin),
       destination: await resolveEndpoint(clientRequest.destination),
     };
+    const trivialRoute = findTrivialRoute(request);
+    if (trivialRoute) return trivialRoute;
+    const boundMs = getBoundTimeMs(request);
     // The instant is in the key because the query is ambiguous in the repeated autumn hour.
-    const keyParts = [formatJourneyPath(request, 0), createJourneyQuery(request), request.time];
-    return (
-      findTrivialRoute(request) ??
-      loadCachedRoute(
-        JSON.stringify(keyParts),
-        (sharedSignal) => fetchJourney(request, sharedSignal),
-        signal,
-      )
-    );
+    const keyParts = [formatJourneyPath(request, 0), createJourneyQuery(request, boundMs), boundMs];
+    const loadRoute = (sharedSignal: AbortSignal) => fetchRoute(request, sharedSignal);
+    return loadCachedRoute(JSON.stringify(keyParts), loadRoute, signal);
   };
 }

@@ -10,6 +10,8 @@ import { directionSchema } from "./journeySchema";
 /** A row of either live feed. A field is undefined where the feed does not state it. */
 export interface LiveService {
   timeMs: number;
+  /** Tells apart two vehicles that are due together. */
+  vehicleId?: string;
   naptanId?: string;
   lineId?: string;
   lineName?: string;
@@ -35,6 +37,7 @@ const predictionSchema = rowSchema.extend({
   lineName: optionalTextSchema,
   direction: directionSchema,
   towards: optionalTextSchema,
+  vehicleId: optionalTextSchema,
   expectedArrival: instantSchema,
 });
 
@@ -63,6 +66,7 @@ export function parseDepartures(body: unknown): LiveService[] {
       (departureStatus === "Delayed" ? undefined : scheduledTimeOfDeparture);
     if (timeMs === undefined || NOT_RUNNING_STATUSES.includes(departureStatus)) return [];
     const { destinationNaptanId, destinationName } = row;
-    return [{ timeMs, destinationNaptanId, destinationName }];
+    const vehicleId = scheduledTimeOfDeparture?.toString();
+    return [{ timeMs, vehicleId, destinationNaptanId, destinationName }];
   });
 }
