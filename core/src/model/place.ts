@@ -47,3 +47,11 @@ export function convertSavedPlace({ id, name, lat, lon, stopId }: SavedPlace): P
 export function getPlaceLabel(place: Place): string {
   return place.savedPlaceId ? SAVED_PLACE_LABELS[place.savedPlaceId] : place.name;
 }
+
+/** Returns the present value of a saved `place`. If it was cleared, it becomes a plain place. */
+export function refreshSavedPlace(place: Place, savedPlaces: SavedPlaces): Place {
+  const { savedPlaceId, ...plainPlace } = place;
+  if (!savedPlaceId) return place;
+  const savedPlace = savedPlaces[savedPlaceId];
+  return savedPlace ? convertSavedPlace(savedPlace) : { ...plainPlace, source: "search" };
+}

@@ -3,7 +3,10 @@ import type { Plan, PlanProblem } from "../model";
 import { findTimeProblem } from "../time";
 
 /** Returns the first reason why `plan` cannot be searched at `nowMs`, or null. */
-export function findPlanProblem(plan: Plan, nowMs: number): PlanProblem | null {
+export function findPlanProblem(
+  plan: Omit<Plan, "id" | "createdAt">,
+  nowMs: number,
+): PlanProblem | null {
   const { people, onwardDestination, timing, time } = plan;
 
   const personOutside = people.find(({ place }) => place && !isInServiceArea(place));

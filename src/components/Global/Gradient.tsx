@@ -1,0 +1,13 @@
+import { LinearGradient } from "expo-linear-gradient";
+import type { ViewProps } from "react-native";
+import { GRADIENTS } from "../../constants/theme";
+
+interface GradientProps extends ViewProps {
+  name: keyof typeof GRADIENTS;
+}
+
+const Gradient = ({ name, ...props }: GradientProps) => (
+  <LinearGradient colors={GRADIENTS[name]} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }} {...props} />
+);
+
+export default Gradient;

@@ -1,0 +1,57 @@
+import { MIN_TOUCH_SIZE, RADII, SPACING } from "../../constants/theme";
+import { createThemedStyles } from "../../hooks/Global/useTheme";
+import AppText from "../Global/AppText";
+import Icon, { type IconName } from "../Global/Icon";
+import Spinner from "../Global/Spinner";
+import Touchable from "../Global/Touchable";
+
+interface ChipProps {
+  label: string;
+  icon: IconName;
+  onPress: () => void;
+  accessibilityLabel?: string;
+  isLoading?: boolean;
+  isSelected?: boolean;
+}
+
+const Chip = ({
+  label,
+  icon,
+  onPress,
+  accessibilityLabel = label,
+  isLoading = false,
+  isSelected = false,
+}: ChipProps) => {
+  const styles = useStyles();
+  return (
+    <Touchable
+      onPress={onPress}
+      disabled={isLoading}
+      aria-label={accessibilityLabel}
+      aria-busy={isLoading}
+      style={[styles.chip, isSelected && styles.selectedChip]}
+    >
+      {isLoading ? <Spinner /> : <Icon name={icon} size={17} color="primaryText" />}
+      <AppText variant="bodyStrong" maxFontSizeMultiplier={1.4}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+};
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  chip: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 6,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADII.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  selectedChip: { borderColor: colors.primaryText, backgroundColor: colors.primaryTint },
+}));
+
+export default Chip;

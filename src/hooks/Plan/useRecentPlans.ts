@@ -1,0 +1,49 @@
+import { refreshSavedPlace, type CompletedSearch, type Plan } from "@evenway/core";
+import { useStore } from "zustand";
+import { useServices } from "../../contexts/ServicesContext";
+import { OFFLINE_SEARCH_MESSAGE } from "../../utils/errorText";
+import { useIsOnline } from "../Global/useDeviceStatus";
+import { useStartSearch } from "../Global/useStartSearch";
+
+interface RecentPlans {
+  searches: CompletedSearch[];
+  reusePlan: (plan: Plan) => void;
+  clearPlans: () => void;
+}
+
+export function useRecentPlans(): RecentPlans {
+  const { planStore, recentPlansStore, savedPlacesStore, toastStore } = useServices();
+  const { searches, replaceSearches } = useStore(recentPlansStore);
+  const isOnline = useIsOnline();
+  const startSearch = useStartSearch();
+  const { showToast } = toastStore.getState();
+
+  const reusePlan = (plan: Plan) => {
+    const { places } = savedPlacesStore.getState();
+    const people = plan.people.map((person) => ({
+      ...person,
+      place: person.place && refreshSavedPlace(person.place, places),
+    }));
+
+    if (!plan.onwardDestination) {
+      const { draft, loadDraft } = planStore.getState();
+      loadDraft({ ...plan, people });
+      const action = { label: "Undo", onPress: () => loadDraft(draft) };
+      showToast({ message: "Plan filled in", action });
+    } else if (isOnline) {
+      // Plan has no field for a destination, so an en-route plan is searched again directly.
+      const onwardDestination = refreshSavedPlace(plan.onwardDestination, places);
+      startSearch({ ...plan, people, onwardDestination });
+    } else {
+      showToast({ message: OFFLINE_SEARCH_MESSAGE });
+    }
+  };
+
+  const clearPlans = () => {
+    replaceSearches([]);
+    const action = { label: "Undo", onPress: () => replaceSearches(searches) };
+    showToast({ message: "Recent plans cleared", action });
+  };
+
+  return { searches, reusePlan, clearPlans };
+}

@@ -1,0 +1,39 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useIsMotionEnabled } from "../hooks/Global/useDeviceStatus";
+import { useTheme } from "../hooks/Global/useTheme";
+import EnterCodeScreen from "../screens/EnterCodeScreen";
+import LinkDeviceScreen from "../screens/LinkDeviceScreen";
+import PersonEditScreen from "../screens/PersonEditScreen";
+import PlaceSearchScreen from "../screens/PlaceSearchScreen";
+import PrivacyScreen from "../screens/PrivacyScreen";
+import ShowCodeScreen from "../screens/ShowCodeScreen";
+import TabNavigator from "./TabNavigator";
+import type { RootStackParamList } from "./types";
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+const RootNavigator = () => {
+  const { isDark, colors } = useTheme();
+  const isMotionEnabled = useIsMotionEnabled();
+  const baseTheme = isDark ? DarkTheme : DefaultTheme;
+  const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+
+  return (
+    <NavigationContainer theme={theme}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, animation: isMotionEnabled ? "default" : "none" }}
+      >
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="PersonEdit" component={PersonEditScreen} />
+        <Stack.Screen name="PlaceSearch" component={PlaceSearchScreen} />
+        <Stack.Screen name="LinkDevice" component={LinkDeviceScreen} />
+        <Stack.Screen name="ShowCode" component={ShowCodeScreen} />
+        <Stack.Screen name="EnterCode" component={EnterCodeScreen} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+};
+
+export default RootNavigator;

@@ -1,0 +1,38 @@
+import { AccessibilityInfo, AppState } from "react-native";
+import { createStore } from "zustand";
+import type { NetworkMonitor } from "../dependencies";
+
+interface DeviceState {
+  isOnline: boolean;
+  isInForeground: boolean;
+  isReduceMotionEnabled: boolean;
+}
+
+export function createDeviceStore() {
+  return createStore<DeviceState>(() => ({
+    isOnline: true,
+    isInForeground: true,
+    isReduceMotionEnabled: false,
+  }));
+}
+export type DeviceStore = ReturnType<typeof createDeviceStore>;
+
+/** Keeps `store` in step with the device. Returns an unsubscribe function. */
+export function observeDevice(store: DeviceStore, network: NetworkMonitor): () => void {
+  const setReduceMotion = (isReduceMotionEnabled: boolean) =>
+    store.setState({ isReduceMotionEnabled });
+  void AccessibilityInfo.isReduceMotionEnabled().then(setReduceMotion);
+
+  const motionListener = AccessibilityInfo.addEventListener("reduceMotionChanged", setReduceMotion);
+  // iOS reports "inactive" behind system dialogs, where the app still runs.
+  const appStateListener = AppState.addEventListener("change", (status) =>
+    store.setState({ isInForeground: status !== "background" }),
+  );
+  const unsubscribeNetwork = network.subscribe((isOnline) => store.setState({ isOnline }));
+
+  return () => {
+    motionListener.remove();
+    appStateListener.remove();
+    unsubscribeNetwork();
+  };
+}

@@ -1,0 +1,35 @@
+import { z } from "zod";
+import { createJSONStorage, type PersistOptions } from "zustand/middleware";
+import type { KeyValueStorage } from "../dependencies";
+
+interface RecordFormat<Stored> {
+  key: string;
+  version: number;
+  /** Selects the stored fields on write and validates them on read. */
+  schema: z.ZodType<Stored>;
+}
+
+/**
+ * Options for zustand's `persist`. A record that fails `schema` leaves the initial state in place.
+ * `createServices` hydrates every store before the first screen renders.
+ */
+export function createPersistOptions<State extends Stored, Stored extends object>(
+  storage: KeyValueStorage,
+  { key, version, schema }: RecordFormat<Stored>,
+): PersistOptions<State, unknown> {
+  return {
+    name: key,
+    version,
+    storage: createJSONStorage(() => storage),
+    skipHydration: true,
+    partialize: (state) => schema.parse(state),
+    merge: (storedState, state) => ({ ...state, ...schema.safeParse(storedState).data }),
+  };
+}
+
+/** An array schema that drops invalid items and keeps the rest. */
+export function createTolerantArraySchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<Item[]> {
+  return z
+    .array(itemSchema.nullable().catch(null))
+    .transform((items) => items.filter((item) => item !== null));
+}

@@ -1,0 +1,20 @@
+import { createStore } from "zustand";
+
+export interface Toast {
+  message: string;
+  action?: { label: string; onPress: () => void };
+}
+
+interface ToastState {
+  toast: Toast | null;
+  showToast: (toast: Toast) => void;
+  hideToast: () => void;
+}
+
+export function createToastStore() {
+  return createStore<ToastState>((set) => ({
+    toast: null,
+    showToast: (toast) => set({ toast }),
+    hideToast: () => set({ toast: null }),
+  }));
+}
