@@ -1,9 +1,6 @@
 /** Packages that publish only ES modules, which jest must transform. */
 const ES_MODULE_PACKAGES = [
-  "d3-array",
-  "d3-random",
   "flatqueue",
-  "internmap",
   "geokdbush",
   "kdbush",
   "p-limit",
