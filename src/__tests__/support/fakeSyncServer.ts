@@ -24,7 +24,7 @@ export function createFakeSyncServer() {
   }
 
   function notifySubscriptions() {
-    subscriptions.forEach((deliverSnapshot) => queueMicrotask(deliverSnapshot));
+    subscriptions.forEach((deliverSnapshot) => void Promise.resolve().then(deliverSnapshot));
   }
 
   /** Creates the backend of one device. Reuse it to simulate a session that survives a restart. */
@@ -51,7 +51,7 @@ export function createFakeSyncServer() {
         else observer.onRecords(getAccount(uid).records);
       };
       subscriptions.add(deliverSnapshot);
-      queueMicrotask(deliverSnapshot);
+      void Promise.resolve().then(deliverSnapshot);
       return () => void subscriptions.delete(deliverSnapshot);
     }
 

@@ -106,10 +106,10 @@ export function createSyncEngine({ backend, store, network }: SyncEngineOptions)
 
   return {
     start: () => {
-      let hasNetworkState = false;
+      isOnline = true;
+      reconnect();
       const unsubscribeFromNetwork = network.subscribe((isNowOnline) => {
-        if (hasNetworkState && isNowOnline === isOnline) return;
-        hasNetworkState = true;
+        if (isNowOnline === isOnline) return;
         isOnline = isNowOnline;
         reconnect();
       });

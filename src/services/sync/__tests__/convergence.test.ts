@@ -66,7 +66,7 @@ async function runScenario({ clockOffsetsMs, steps }) {
   return { devices, edits, serverRecords: server.getRecords("uid-1") };
 }
 
-beforeEach(() => jest.useFakeTimers({ doNotFake: ["queueMicrotask"], now: Date.UTC(2027, 0, 10) }));
+beforeEach(() => jest.useFakeTimers({ now: Date.UTC(2027, 0, 10) }));
 afterEach(() => jest.useRealTimers());
 
 it("converges on the edit with the greatest updatedAt", () =>

@@ -14,7 +14,7 @@ async function startSyncedDevice() {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers({ doNotFake: ["queueMicrotask"] });
+  jest.useFakeTimers();
   server = createFakeSyncServer();
 });
 
