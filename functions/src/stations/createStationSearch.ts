@@ -6,12 +6,12 @@ import { formatCanonicalName, listSynonyms, splitWords } from "./stationNameTerm
 const MAX_RESULT_COUNT = 8;
 /** Words that people add after a name, including a partly typed "station". */
 const STATION_SUFFIX =
-  /(?: (?:station|statio|stati|stat|sta|stn|stop|tube|underground|overground|dlr|tram|rail|railway|train))+$/;
+  /(?: (?:station|statio|stati|stat|sta|stn|stop|tube|underground|overground|dlr|tram|rail|railway|train))+(?: london)?$/;
 const CITY_AFFIX = /^london | london$/;
 
-/** Short words get no edit, because one edit turns "Pond Street" into "Bond Street". */
-function getMaxEditDistance(word: string): number | false {
-  if (word.length < 5 || /\d/.test(word)) return false;
+/** A short first word gets no edit, because one edit turns "Pond Street" into "Bond Street". */
+function getMaxEditDistance(word: string, wordIndex: number): number | false {
+  if (word.length < (wordIndex === 0 ? 5 : 4) || /\d/.test(word)) return false;
   return word.length < 9 ? 1 : 2;
 }
 

@@ -16,6 +16,8 @@ export const TYPED_STATION_NAMES = [
   ["Bank tube station", "Bank"],
   ["liverpool st", "Liverpool Street"],
   ["liverpool stre", "Liverpool Street"],
+  ["liverpool street station, London", "Liverpool Street"],
+  ["canary warf", "Canary Wharf"],
   ["london waterloo", "Waterloo"],
   ["london bridge", "London Bridge"],
   ["picadilly circus", "Piccadilly Circus"],
@@ -44,5 +46,7 @@ export const NON_STATION_QUERIES = [
   "Tower Bridge",
   "British Museum",
   "Harrods",
+  "Royal Albert Hall",
+  "Brick Lane",
   "?!",
 ];
