@@ -1,7 +1,7 @@
 import type { Line, Station } from "@evenway/core";
 
 /** A NaPTAN stop that trains call at. A hub has several; any other station has one. */
-export interface StopPoint {
+interface StopPoint {
   id: string;
   lineIds: string[];
 }
@@ -15,7 +15,7 @@ export interface IndexedStation extends Station {
 }
 
 /** One direction of one branch of a line. */
-export interface LineRoute {
+interface LineRoute {
   /** Stop point ids in calling order. Stops outside the indexed area have no station. */
   stopIds: string[];
 }

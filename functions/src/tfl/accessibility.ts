@@ -2,7 +2,7 @@ import { WALKING_LEG_MODE, type AccessFlags } from "@evenway/core";
 import { getLegMode, listDisruptions } from "./convertLeg";
 import type { TflLeg } from "./journeySchema";
 
-/** The modes whose access data TfL maintains. National Rail, coaches and boats are not among them. */
+/** The modes whose access data TfL maintains. It excludes National Rail, coaches and boats. */
 const CONFIRMED_MODES = [
   WALKING_LEG_MODE,
   "bus",

@@ -17,7 +17,7 @@ import { convertLeg, getLegMode } from "./convertLeg";
 import { journeySchema, type TflJourney } from "./journeySchema";
 import { resolveJourneyTimes, type TimedJourney } from "./resolveJourneyTimes";
 
-/** The bodies of status 404 (no journey, or an unknown id) and status 300 (an ambiguous endpoint). */
+/** The bodies of status 404 (no journey, or an unknown id) and 300 (an ambiguous endpoint). */
 const refusalSchema = z.union([
   z.object({ httpStatusCode: z.literal(404) }),
   z.object({ message: z.string().startsWith("No journey found") }),

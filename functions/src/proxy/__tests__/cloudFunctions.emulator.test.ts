@@ -11,10 +11,11 @@ import {
 import { buildStationIndex } from "../../stations/buildStationIndex";
 import { createFirestoreIndexStorage } from "../../stations/indexStorage";
 
-const { FUNCTIONS_EMULATOR_HOST, GCLOUD_PROJECT } = process.env;
-const PROXY_URL = `http://${FUNCTIONS_EMULATOR_HOST}/${GCLOUD_PROJECT}/${FUNCTIONS_REGION}/proxyJourneyRequest`;
+const PROJECT_ID = process.env.GCLOUD_PROJECT;
+const PROJECT_URL = `http://${process.env.FUNCTIONS_EMULATOR_HOST}/${PROJECT_ID}`;
+const PROXY_URL = `${PROJECT_URL}/${FUNCTIONS_REGION}/proxyJourneyRequest`;
 const client = createJourneyClient(PROXY_URL);
-const app = initializeApp({ projectId: GCLOUD_PROJECT });
+const app = initializeApp({ projectId: PROJECT_ID });
 
 afterAll(() => deleteApp(app));
 

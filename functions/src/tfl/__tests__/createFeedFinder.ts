@@ -1,7 +1,7 @@
 import { SIGNAL, createArrivalsRequest } from "../../__tests__/support/requestFixtures";
 import { createArrivalsFinder } from "../createArrivalsFinder";
 
-/** Creates the arrivals finder over fixed feed bodies, keyed by stop id. Other stops have no rows. */
+/** Creates the arrivals finder over fixed feed bodies. Other stops have no rows. */
 export function createFeedFinder(directory, bodiesByStopId, now) {
   const requestedPaths = [];
   const findArrivals = createArrivalsFinder({
