@@ -1,7 +1,7 @@
 import { DRIVING_LEG_MODE, WALKING_LEG_MODE } from "@evenway/core";
 import type { IconName } from "../components/Global/Icon";
 
-interface LegMode {
+export interface LegMode {
   label: string;
   icon: IconName;
 }

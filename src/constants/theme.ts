@@ -82,6 +82,7 @@ export function getPersonColor(personIndex: number): string {
 export const SHADOWS = {
   card: "0 2px 8px rgba(0, 0, 0, 0.06)",
   floating: "0 2px 8px rgba(0, 0, 0, 0.22)",
+  pin: "0 1px 3px rgba(0, 0, 0, 0.3)",
   button: "0 4px 12px rgba(200, 53, 108, 0.28)",
 };
 

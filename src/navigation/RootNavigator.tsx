@@ -7,6 +7,8 @@ import LinkDeviceScreen from "../screens/LinkDeviceScreen";
 import PersonEditScreen from "../screens/PersonEditScreen";
 import PlaceSearchScreen from "../screens/PlaceSearchScreen";
 import PrivacyScreen from "../screens/PrivacyScreen";
+import ResultsScreen from "../screens/ResultsScreen";
+import SearchingScreen from "../screens/SearchingScreen";
 import ShowCodeScreen from "../screens/ShowCodeScreen";
 import TabNavigator from "./TabNavigator";
 import type { RootStackParamList } from "./types";
@@ -27,6 +29,8 @@ const RootNavigator = () => {
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="PersonEdit" component={PersonEditScreen} />
         <Stack.Screen name="PlaceSearch" component={PlaceSearchScreen} />
+        <Stack.Screen name="Searching" component={SearchingScreen} />
+        <Stack.Screen name="Results" component={ResultsScreen} />
         <Stack.Screen name="LinkDevice" component={LinkDeviceScreen} />
         <Stack.Screen name="ShowCode" component={ShowCodeScreen} />
         <Stack.Screen name="EnterCode" component={EnterCodeScreen} />

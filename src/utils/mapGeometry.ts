@@ -6,6 +6,9 @@ const METERS_PER_LATITUDE_DEGREE = 111_195;
 const METERS_PER_LONGITUDE_DEGREE =
   METERS_PER_LATITUDE_DEGREE * Math.cos((CHARING_CROSS.lat * Math.PI) / 180);
 
+/** What a map shows before it knows the starting points. */
+export const LONDON_AREA: SearchArea = { centroid: CHARING_CROSS, radiusMeters: 8_000 };
+
 /** The minimum distance between the centres of two pins, in points. */
 export const PIN_SPACING = 34;
 const OFFSET_STEP = 3;

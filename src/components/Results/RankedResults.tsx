@@ -1,0 +1,78 @@
+import type { CompletedSearch, MeetingResult } from "@evenway/core";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { useRef, useState } from "react";
+import { StyleSheet } from "react-native";
+import { SPACING } from "../../constants/theme";
+import { useServices } from "../../contexts/ServicesContext";
+import { useAnnouncement } from "../../hooks/Global/useAnnouncement";
+import { useIsMotionEnabled } from "../../hooks/Global/useDeviceStatus";
+import { useResultsMap } from "../../hooks/Results/useResultsMap";
+import { formatCount } from "../../utils/planText";
+import FadeIn from "../Global/FadeIn";
+import MapLayout from "../Map/MapLayout";
+import HelpSheet from "./HelpSheet";
+import ResultCard from "./ResultCard";
+import ResultsFooter from "./ResultsFooter";
+import ResultsHeader from "./ResultsHeader";
+
+/** The list's header changes height when a banner appears, which must not scroll the list. */
+const FIXED_SCROLL_OFFSET = { disabled: true };
+
+interface RankedResultsProps {
+  search: CompletedSearch;
+  onOpenResult: (result: MeetingResult) => void;
+}
+
+const RankedResults = ({ search, onOpenResult }: RankedResultsProps) => {
+  const { plan, results } = search;
+  const { playHaptic } = useServices();
+  const isMotionEnabled = useIsMotionEnabled();
+  const listRef = useRef<FlashListRef<MeetingResult>>(null);
+  const [selectedIndex, setSelectedIndex] = useState(0);
+  const [isHelpOpen, setIsHelpOpen] = useState(false);
+  useAnnouncement(`${formatCount(results.length, "place")} found`);
+
+  const handlePinPress = (index: number) => {
+    playHaptic("selection");
+    setSelectedIndex(index);
+    void listRef.current?.scrollToIndex({ index, animated: isMotionEnabled });
+  };
+  const mapContent = useResultsMap(search, selectedIndex, handlePinPress);
+  const scaleMinutes = Math.max(1, ...results.map(({ maxMinutes }) => maxMinutes));
+
+  return (
+    <MapLayout {...mapContent} maxMapRatio={0.29} panelColor="background" hasBackButton>
+      <FlashList
+        ref={listRef}
+        data={results}
+        keyExtractor={({ candidate }) => candidate.stopId}
+        maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
+        ListHeaderComponent={
+          <ResultsHeader search={search} onHelpPress={() => setIsHelpOpen(true)} />
+        }
+        ListHeaderComponentStyle={styles.gutter}
+        ListFooterComponent={<ResultsFooter search={search} />}
+        ListFooterComponentStyle={styles.gutter}
+        renderItem={({ item, index }) => (
+          <FadeIn index={index} style={[styles.gutter, styles.item]}>
+            <ResultCard
+              result={item}
+              plan={plan}
+              scaleMinutes={scaleMinutes}
+              isHighlighted={index === selectedIndex}
+              onPress={() => onOpenResult(item)}
+            />
+          </FadeIn>
+        )}
+      />
+      {isHelpOpen && <HelpSheet plan={plan} onClose={() => setIsHelpOpen(false)} />}
+    </MapLayout>
+  );
+};
+
+const styles = StyleSheet.create({
+  gutter: { paddingHorizontal: SPACING.lg },
+  item: { paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
+});
+
+export default RankedResults;

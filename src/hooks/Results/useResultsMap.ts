@@ -1,0 +1,35 @@
+import type { CompletedSearch } from "@evenway/core";
+import { useMemo } from "react";
+import { createPlanMarkers, createResultMarker } from "../../components/Map/markers";
+import type { MapProps } from "../../dependencies";
+import { listAreaCorners } from "../../utils/mapGeometry";
+import { useTheme } from "../Global/useTheme";
+
+/** Limits the zoom when all points coincide. */
+const MIN_VISIBLE_RADIUS_METERS = 300;
+
+export function useResultsMap(
+  { plan, results }: CompletedSearch,
+  selectedIndex: number,
+  onSelect: (index: number) => void,
+): Omit<MapProps, "padding"> {
+  const theme = useTheme();
+  const planMarkers = useMemo(() => createPlanMarkers(plan), [plan]);
+  const fittedPoints = useMemo(
+    () => [
+      ...planMarkers.map(({ coordinates }) => coordinates),
+      ...results.flatMap(({ candidate }) =>
+        listAreaCorners({ centroid: candidate, radiusMeters: MIN_VISIBLE_RADIUS_METERS }),
+      ),
+    ],
+    [planMarkers, results],
+  );
+  const resultMarkers = results.map((result, index) => ({
+    ...createResultMarker(result, index === selectedIndex, theme),
+    onPress: () => onSelect(index),
+  }));
+
+  // Where pins overlap, earlier ones keep their true position.
+  const markers = [...resultMarkers.slice(0, 1), ...planMarkers, ...resultMarkers.slice(1)];
+  return { markers, area: null, fittedPoints };
+}
