@@ -6,7 +6,8 @@ import { waitForDelay } from "./abort";
 
 export const MAX_CONCURRENT_CALLS = 6;
 const MAX_TOTAL_DELAY_MS = 5 * MINUTE_MS;
-const MIN_DELAY_MS = SECOND_MS;
+const INITIAL_BACKOFF_MS = SECOND_MS;
+const MAX_BACKOFF_MS = 8 * SECOND_MS;
 /** Spreads out clients that were given the same `Retry-After`. */
 const MAX_JITTER_MS = SECOND_MS;
 
@@ -17,18 +18,20 @@ function isBusyError(error: unknown): error is ProxyError {
 /**
  * Creates a function that repeats a call for as long as the proxy answers `busy`.
  *
- * One `busy` response starts a delay that holds back every call of the run. Concurrency then
- * restarts at one, and grows by one with each success. The run fails with "journeyDataBusy" when
- * its delays would add up to over five minutes.
+ * One `busy` response holds back every call of the run, for `Retry-After` or an exponential
+ * backoff, whichever is longer. Concurrency then restarts at one, and grows by one with each
+ * success. The run fails with "journeyDataBusy" when its delays would total over five minutes.
  */
 export function createBusyBackoff(signal: AbortSignal, onBusyChange: (isBusy: boolean) => void) {
   const limit = pLimit(MAX_CONCURRENT_CALLS);
   let delay: Promise<void> | null = null;
+  let backoffMs = INITIAL_BACKOFF_MS;
   let totalDelayMs = 0;
 
   function recordBusy({ retryAfterMs }: ProxyError): void {
     if (delay) return;
-    const delayMs = Math.max(retryAfterMs ?? 0, MIN_DELAY_MS) + Math.random() * MAX_JITTER_MS;
+    const delayMs = Math.max(retryAfterMs ?? 0, backoffMs) + Math.random() * MAX_JITTER_MS;
+    backoffMs = Math.min(2 * backoffMs, MAX_BACKOFF_MS);
     totalDelayMs += delayMs;
     if (totalDelayMs > MAX_TOTAL_DELAY_MS) throw new SearchFailure({ code: "journeyDataBusy" });
     limit.concurrency = 1;
@@ -40,6 +43,7 @@ export function createBusyBackoff(signal: AbortSignal, onBusyChange: (isBusy: bo
 
   function recordSuccess(): void {
     if (delay || limit.concurrency === MAX_CONCURRENT_CALLS) return;
+    backoffMs = INITIAL_BACKOFF_MS;
     limit.concurrency += 1;
     onBusyChange(false);
   }
