@@ -2,7 +2,8 @@ import { QueryClient } from "@tanstack/react-query";
 import type { AppDependencies, KeyValueStorage } from "./dependencies";
 import { locateDevice } from "./services/locationService";
 import { createSyncEngine } from "./services/sync/syncEngine";
-import { createDeviceStore, observeDevice } from "./stores/deviceStore";
+import { createDeviceStore, loadMotionSetting, observeDevice } from "./stores/deviceStore";
+import { createLinkStore, observeLinks } from "./stores/linkStore";
 import { createPlanStore } from "./stores/planStore";
 import { createRecentPlansStore } from "./stores/recentPlansStore";
 import { createSavedPlacesStore } from "./stores/savedPlacesStore";
@@ -29,6 +30,7 @@ export function createServices(dependencies: AppDependencies) {
     // The hooks read connectivity from deviceStore, so queries must not pause by themselves.
     queryClient: new QueryClient({ defaultOptions: { queries: { networkMode: "always" } } }),
     deviceStore: createDeviceStore(),
+    linkStore: createLinkStore(),
     planStore: createPlanStore(storage),
     recentPlansStore,
     savedPlacesStore,
@@ -52,7 +54,10 @@ export type Services = ReturnType<typeof createServices>;
 export async function hydrateStores(services: Services): Promise<void> {
   const { planStore, recentPlansStore, savedPlacesStore, settingsStore } = services;
   const stores = [planStore, recentPlansStore, savedPlacesStore, settingsStore];
-  await Promise.all(stores.map(async (store) => store.persist.rehydrate()));
+  await Promise.all([
+    ...stores.map(async (store) => store.persist.rehydrate()),
+    loadMotionSetting(services.deviceStore),
+  ]);
 }
 
 /** Connects the stores to the device and to each other. Returns a function that stops them. */
@@ -71,6 +76,7 @@ export function startServices(services: Services): () => void {
       planStore.getState().applyDefaultMode(defaultMode),
     ),
     observeDevice(deviceStore, services.network),
+    observeLinks(services.linkStore, services.links),
     services.syncEngine.start(),
     searchStore.getState().cancelSearch,
     () => services.queryClient.clear(),

@@ -7,6 +7,7 @@ import { connectBackend } from "../shared/connectBackend";
 import DevApp from "../shared/DevApp";
 import { BACKEND_PORTS } from "./backendLocation";
 import { browserAdapters } from "./browserAdapters";
+import "./switch.css";
 
 const dependencies: AppDependencies = {
   ...browserAdapters,

@@ -6,6 +6,8 @@ const CHROMIUM_COMMANDS = ["chromium", "chromium-browser", "google-chrome"];
 const CHROMIUM_ARGS = [
   "--disable-gpu",
   "--disable-quic",
+  // Hinting widens text; phones do not apply it.
+  "--font-render-hinting=none",
   "--no-first-run",
   "--disable-background-networking",
   "--disable-component-update",

@@ -26,7 +26,7 @@ const PersonEditScreen = ({ navigation, route }: RootScreenProps<"PersonEdit">) 
       header={
         <Header
           title={person.label}
-          subtitle="Starting point and travel needs"
+          subtitle="Start and travel needs"
           trailing={<Avatar label={person.label} personIndex={personIndex} />}
         />
       }

@@ -15,15 +15,18 @@ export function createDeviceStore() {
     isReduceMotionEnabled: false,
   }));
 }
-export type DeviceStore = ReturnType<typeof createDeviceStore>;
+type DeviceStore = ReturnType<typeof createDeviceStore>;
+
+export async function loadMotionSetting(store: DeviceStore): Promise<void> {
+  store.setState({ isReduceMotionEnabled: await AccessibilityInfo.isReduceMotionEnabled() });
+}
 
 /** Keeps `store` in step with the device. Returns an unsubscribe function. */
 export function observeDevice(store: DeviceStore, network: NetworkMonitor): () => void {
-  const setReduceMotion = (isReduceMotionEnabled: boolean) =>
-    store.setState({ isReduceMotionEnabled });
-  void AccessibilityInfo.isReduceMotionEnabled().then(setReduceMotion);
-
-  const motionListener = AccessibilityInfo.addEventListener("reduceMotionChanged", setReduceMotion);
+  const motionListener = AccessibilityInfo.addEventListener(
+    "reduceMotionChanged",
+    (isReduceMotionEnabled) => store.setState({ isReduceMotionEnabled }),
+  );
   // iOS reports "inactive" behind system dialogs, where the app still runs.
   const appStateListener = AppState.addEventListener("change", (status) =>
     store.setState({ isInForeground: status !== "background" }),

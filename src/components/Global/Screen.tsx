@@ -1,4 +1,4 @@
-import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { TabBarLayoutContext } from "@react-navigation/bottom-tabs";
 import { use, type ReactNode, type Ref } from "react";
 import { KeyboardAvoidingView, ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -17,7 +17,7 @@ interface ScreenProps {
 const Screen = ({ header, children, footer, scrollRef }: ScreenProps) => {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const isAboveTabBar = use(TabBarLayoutContext) !== undefined;
   const bottomPadding = { paddingBottom: SPACING.md + (isAboveTabBar ? 0 : bottom) };
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>

@@ -1,4 +1,5 @@
 import { MIN_TOUCH_SIZE, RADII, SPACING } from "../../constants/theme";
+import { useLayout } from "../../hooks/Global/useLayout";
 import { createThemedStyles } from "../../hooks/Global/useTheme";
 import AppText from "../Global/AppText";
 import Icon, { type IconName } from "../Global/Icon";
@@ -23,6 +24,8 @@ const Chip = ({
   isSelected = false,
 }: ChipProps) => {
   const styles = useStyles();
+  const { isCompact } = useLayout();
+  const glyph = isLoading ? <Spinner /> : <Icon name={icon} size={16} color="primaryText" />;
   return (
     <Touchable
       onPress={onPress}
@@ -31,8 +34,8 @@ const Chip = ({
       aria-busy={isLoading}
       style={[styles.chip, isSelected && styles.selectedChip]}
     >
-      {isLoading ? <Spinner /> : <Icon name={icon} size={17} color="primaryText" />}
-      <AppText variant="bodyStrong" maxFontSizeMultiplier={1.4}>
+      {!isCompact && glyph}
+      <AppText variant="captionStrong" maxFontSizeMultiplier={1.4}>
         {label}
       </AppText>
     </Touchable>

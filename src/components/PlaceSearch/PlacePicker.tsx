@@ -42,7 +42,10 @@ const PlacePicker = ({ onSelect, savedPlaceId, prompt, initialText = "" }: Place
   };
 
   const handleSelect = (place: Place) => {
-    if (!pendingId) return finishSelection(place);
+    if (!pendingId) {
+      finishSelection(place);
+      return;
+    }
     // A saved position stays fixed, so "Current location" would be a misleading name.
     const name = place.source === "current" ? "Pinned location" : place.name;
     savedPlacesStore.getState().savePlace(pendingId, { ...place, name });
@@ -51,6 +54,11 @@ const PlacePicker = ({ onSelect, savedPlaceId, prompt, initialText = "" }: Place
   };
 
   const handleLocate = () => currentLocation.locate(handleSelect);
+
+  const handleChangeText = (nextText: string) => {
+    currentLocation.cancel();
+    setText(nextText);
+  };
 
   const handlePendingIdChange = (id: SavedPlaceId | null) => {
     currentLocation.cancel();
@@ -63,7 +71,7 @@ const PlacePicker = ({ onSelect, savedPlaceId, prompt, initialText = "" }: Place
         <SearchHeader
           text={text}
           isLoading={results.isLoading}
-          onChangeText={setText}
+          onChangeText={handleChangeText}
           chips={
             <>
               <Chip

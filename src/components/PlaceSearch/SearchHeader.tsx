@@ -25,7 +25,7 @@ const SearchHeader = ({ text, isLoading, onChangeText, chips }: SearchHeaderProp
           autoFocus
           role="searchbox"
           aria-label="Search for a station, address or place"
-          placeholder="Station, address or place"
+          placeholder="Station or address"
           value={text}
           onChangeText={onChangeText}
           maxLength={MAX_QUERY_LENGTH}

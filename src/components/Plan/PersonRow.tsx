@@ -2,6 +2,7 @@ import { getPlaceLabel, isInServiceArea, type Person } from "@evenway/core";
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../constants/theme";
 import { TRAVEL_MODES } from "../../constants/travelModes";
+import { useLayout } from "../../hooks/Global/useLayout";
 import { listAccessLabels } from "../../utils/people";
 import Avatar from "../Global/Avatar";
 import Badge from "../Global/Badge";
@@ -19,6 +20,7 @@ interface PersonRowProps {
 }
 
 const PersonRow = ({ person, personIndex, onPress, onRemove }: PersonRowProps) => {
+  const { isCompact } = useLayout();
   const { label, place } = person;
   const mode = TRAVEL_MODES[person.mode];
   const title = place ? getPlaceLabel(place) : "Add a starting point";
@@ -34,7 +36,7 @@ const PersonRow = ({ person, personIndex, onPress, onRemove }: PersonRowProps) =
       trailing={
         <>
           <Icon name={mode.icon} />
-          {!onRemove && <Chevron />}
+          {!onRemove && !isCompact && <Chevron />}
         </>
       }
       control={
