@@ -1,0 +1,2 @@
+export * from "./boarding";
+export * from "./timeline";

@@ -1,0 +1,43 @@
+import { useState } from "react";
+import AppText from "../Global/AppText";
+import Icon from "../Global/Icon";
+import Touchable from "../Global/Touchable";
+import Note from "./Note";
+
+/** TfL's texts run to several hundred characters. */
+const COLLAPSED_LINE_COUNT = 3;
+
+interface DisruptionNoteProps {
+  texts: string[];
+}
+
+const DisruptionNote = ({ texts }: DisruptionNoteProps) => {
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (texts.length === 0) return null;
+  return (
+    <Touchable
+      aria-label={`Disruption: ${texts.join(" ")}`}
+      aria-expanded={isExpanded}
+      hitSlop={5}
+      onPress={() => setIsExpanded(!isExpanded)}
+    >
+      <Note
+        tone="warning"
+        icon="warning"
+        trailing={
+          <Icon name={isExpanded ? "chevron-up" : "chevron-down"} size={17} color="warning" />
+        }
+      >
+        <AppText
+          variant="caption"
+          color="warning"
+          numberOfLines={isExpanded ? undefined : COLLAPSED_LINE_COUNT}
+        >
+          {texts.join(isExpanded ? "\n\n" : " ")}
+        </AppText>
+      </Note>
+    </Touchable>
+  );
+};
+
+export default DisruptionNote;

@@ -1,0 +1,99 @@
+import { MINUTE_MS, type MeetingResult } from "@evenway/core";
+import { useWindowDimensions, View } from "react-native";
+import { RADII, SPACING } from "../../constants/theme";
+import { useLayout } from "../../hooks/Global/useLayout";
+import { useNow } from "../../hooks/Global/useNow";
+import { createThemedStyles } from "../../hooks/Global/useTheme";
+import { formatBalance, formatMinutes } from "../../utils/resultText";
+import { describeClockZone, formatClockTime, formatDate, formatDay } from "../../utils/timeText";
+import { getLastArrivalMs } from "../../utils/trips";
+import AppText from "../Global/AppText";
+import ContentColumn from "../Global/ContentColumn";
+import Icon from "../Global/Icon";
+import HeroGradient from "./HeroGradient";
+
+/** At the default text size. With larger text, the tiles wrap. */
+const MIN_TILE_WIDTH = 76;
+
+interface HeroFiguresProps {
+  result: MeetingResult;
+}
+
+function listFigures({ enRoute, routes, totalMinutes, balance }: MeetingResult) {
+  const arrivalTime = formatClockTime(getLastArrivalMs(routes));
+  if (enRoute) {
+    return [
+      { value: formatMinutes(enRoute.detourMinutes), label: "your detour" },
+      { value: formatMinutes(routes[1]?.minutes ?? 0), label: "their trip" },
+      { value: arrivalTime, label: "both there" },
+    ];
+  }
+  return [
+    { value: formatMinutes(totalMinutes), label: "in total" },
+    { value: formatBalance(balance), label: "balanced" },
+    { value: arrivalTime, label: "all there" },
+  ];
+}
+
+/** The part of the hero that scrolls away. */
+const HeroFigures = ({ result }: HeroFiguresProps) => {
+  const styles = useStyles();
+  const { fontScale, height } = useWindowDimensions();
+  const { isCompact } = useLayout();
+  const nowMs = useNow(MINUTE_MS);
+  const arrivalMs = getLastArrivalMs(result.routes);
+  const day = formatDate(arrivalMs) !== formatDate(nowMs) && formatDay(arrivalMs, nowMs);
+  const timeNote = [day, describeClockZone(arrivalMs)].filter(Boolean).join(" · ");
+
+  return (
+    <View>
+      {/* Fills the gap that opens below the fixed bar when the list is pulled down. */}
+      <HeroGradient style={[styles.overscroll, { height }]} />
+      <HeroGradient style={styles.hero}>
+        <ContentColumn style={styles.content}>
+          <View style={styles.tiles}>
+            {listFigures(result).map(({ value, label }) => (
+              <View
+                key={label}
+                accessible
+                style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
+              >
+                <AppText variant={isCompact ? "label" : "cardTitle"} color="onFill" isTabular>
+                  {value}
+                </AppText>
+                <AppText variant="caption" color="onFill">
+                  {label}
+                </AppText>
+              </View>
+            ))}
+          </View>
+          {timeNote !== "" && (
+            <View style={styles.note}>
+              <Icon name="calendar-outline" size={16} color="onFill" />
+              <AppText variant="captionStrong" color="onFill" style={styles.noteText}>
+                {timeNote}
+              </AppText>
+            </View>
+          )}
+        </ContentColumn>
+      </HeroGradient>
+    </View>
+  );
+};
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  overscroll: { position: "absolute", left: 0, right: 0, bottom: "100%" },
+  hero: { borderBottomLeftRadius: RADII.sheet, borderBottomRightRadius: RADII.sheet },
+  content: { gap: SPACING.md, paddingTop: SPACING.xs, paddingBottom: SPACING.lg },
+  tiles: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
+  tile: {
+    flexGrow: 1,
+    padding: 10,
+    borderRadius: RADII.control,
+    backgroundColor: colors.onFillShade,
+  },
+  note: { flexDirection: "row", alignItems: "center", gap: 6, paddingHorizontal: SPACING.xs },
+  noteText: { flex: 1 },
+}));
+
+export default HeroFigures;
