@@ -31,7 +31,10 @@ const EnterCodeScreen = () => {
         />
       }
     >
-      <Section title={FIELD_LABEL}>
+      <Section
+        title={FIELD_LABEL}
+        footnote="Only use a code from your own device: it will be able to see and change your Home and Work."
+      >
         <CodeField
           label={FIELD_LABEL}
           value={input}
@@ -41,10 +44,7 @@ const EnterCodeScreen = () => {
         />
         {error && <Banner tone="danger" message={describeLinkError(error, isOnline)} />}
       </Section>
-      <OtherDeviceSteps
-        lastStep="Tap “Show a code”"
-        footnote="Only use a code from your own device: it will be able to see and change your Home and Work."
-      />
+      <OtherDeviceSteps lastStep="Tap “Show a code”" />
     </Screen>
   );
 };

@@ -28,7 +28,7 @@ const ShowCodeScreen = () => {
           }
         : {
             title: "This code has expired",
-            message: "Codes last 10 minutes, to keep your places private.",
+            message: "A code works for 10 minutes.",
             label: "Get a new code",
           };
     return (
@@ -42,13 +42,13 @@ const ShowCodeScreen = () => {
     state.status === "active" ? state : { code: null, remainingSeconds: 0 };
   return (
     <Screen header={header}>
-      <Section title="Your code">
+      <Section
+        title="Your code"
+        footnote="Keep this code to yourself: whoever enters it can see and change your Home and Work. Going back cancels it."
+      >
         <CodeCard code={code} remainingSeconds={remainingSeconds} />
       </Section>
-      <OtherDeviceSteps
-        lastStep="Tap “Enter a code”"
-        footnote="Keep this code to yourself: whoever enters it can see and change your Home and Work. Going back cancels it."
-      />
+      <OtherDeviceSteps lastStep="Tap “Enter a code”" />
     </Screen>
   );
 };

@@ -2,12 +2,6 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { BRIXTON, createStoredRecord } from "./fixtures";
 import { advanceTime, renderApp } from "./renderApp";
 
-// The real sheet's animations fail under fake timers.
-jest.mock("@gorhom/bottom-sheet", () => ({
-  __esModule: true,
-  ...jest.requireActual("@gorhom/bottom-sheet/mock"),
-}));
-
 export const SAVED_HOME = {
   id: "home",
   label: "Home",

@@ -21,16 +21,10 @@ const DevicesIllustration = ({ isLinked }: DevicesIllustrationProps) => {
         <Circle cx={100} cy={76} r={72} fill={isLinked ? colors.successTint : colors.primaryTint} />
         {PHONES.map(({ x, linePath, stop }, index) => (
           <G key={x} fill={colors.surface} strokeLinecap="round" strokeLinejoin="round">
-            <Rect
-              x={x}
-              y={34}
-              width={46}
-              height={84}
-              rx={10}
-              stroke={colors.text}
-              strokeWidth={3}
-            />
-            <Path d={`M${x + 18} 42h10`} stroke={colors.text} strokeWidth={3} />
+            <G transform={`translate(${x} 34)`} stroke={colors.text} strokeWidth={3}>
+              <Rect width={46} height={84} rx={10} />
+              <Path d="M18 8h10" />
+            </G>
             <Path d={linePath} fill="none" stroke={getPersonColor(index)} strokeWidth={6} />
             <Circle {...stop} r={6} stroke={getPersonColor(index)} strokeWidth={4} />
           </G>

@@ -8,14 +8,13 @@ import Section from "../Global/Section";
 
 interface OtherDeviceStepsProps {
   lastStep: string;
-  footnote: string;
 }
 
-const OtherDeviceSteps = ({ lastStep, footnote }: OtherDeviceStepsProps) => {
+const OtherDeviceSteps = ({ lastStep }: OtherDeviceStepsProps) => {
   const { colors } = useTheme();
   const steps = ["Open Settings in Evenway", "Tap “Link this device”", lastStep];
   return (
-    <Section title="On your other device" index={1} footnote={footnote}>
+    <Section title="On your other device" index={1}>
       <Card style={styles.card}>
         {steps.map((step, index) => (
           <View key={step} style={styles.step}>
