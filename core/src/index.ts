@@ -1,4 +1,6 @@
 export * from "./geo";
+export * from "./journey";
+export * from "./links";
 export * from "./model";
 export * from "./proxy";
 export * from "./sync";

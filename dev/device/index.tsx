@@ -6,6 +6,7 @@ import { deviceAdapters } from "../../src/native/deviceAdapters";
 import { DEV_BACKEND_PORTS } from "../shared/backendAddress";
 import { connectBackend } from "../shared/connectBackend";
 import DevApp from "../shared/DevApp";
+import { adaptExpoGoLinks } from "./adaptExpoGoLinks";
 
 // The emulators run on the computer that serves this bundle.
 const backendHost = Constants.expoConfig?.hostUri?.split(":")[0];
@@ -14,6 +15,7 @@ if (!backendHost)
 
 const dependencies: AppDependencies = {
   ...deviceAdapters,
+  links: adaptExpoGoLinks(deviceAdapters.links),
   ...connectBackend(backendHost, DEV_BACKEND_PORTS, authPersistence),
 };
 

@@ -1,14 +1,24 @@
-import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useState } from "react";
 import { useIsMotionEnabled } from "../hooks/Global/useDeviceStatus";
 import { useTheme } from "../hooks/Global/useTheme";
+import { useIncomingLinks } from "../hooks/Links/useIncomingLinks";
 import EnterCodeScreen from "../screens/EnterCodeScreen";
 import LinkDeviceScreen from "../screens/LinkDeviceScreen";
+import OpenLinkScreen from "../screens/OpenLinkScreen";
 import PersonEditScreen from "../screens/PersonEditScreen";
 import PlaceSearchScreen from "../screens/PlaceSearchScreen";
 import PrivacyScreen from "../screens/PrivacyScreen";
+import ResultDetailScreen from "../screens/ResultDetailScreen";
 import ResultsScreen from "../screens/ResultsScreen";
 import SearchingScreen from "../screens/SearchingScreen";
+import ShortcutsScreen from "../screens/ShortcutsScreen";
 import ShowCodeScreen from "../screens/ShowCodeScreen";
 import TabNavigator from "./TabNavigator";
 import type { RootStackParamList } from "./types";
@@ -20,9 +30,12 @@ const RootNavigator = () => {
   const isMotionEnabled = useIsMotionEnabled();
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
   const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+  const navigationRef = useNavigationContainerRef<RootStackParamList>();
+  const [isReady, setIsReady] = useState(false);
+  useIncomingLinks(navigationRef, isReady);
 
   return (
-    <NavigationContainer theme={theme}>
+    <NavigationContainer ref={navigationRef} theme={theme} onReady={() => setIsReady(true)}>
       <Stack.Navigator
         screenOptions={{ headerShown: false, animation: isMotionEnabled ? "default" : "none" }}
       >
@@ -31,6 +44,9 @@ const RootNavigator = () => {
         <Stack.Screen name="PlaceSearch" component={PlaceSearchScreen} />
         <Stack.Screen name="Searching" component={SearchingScreen} />
         <Stack.Screen name="Results" component={ResultsScreen} />
+        <Stack.Screen name="ResultDetail" component={ResultDetailScreen} />
+        <Stack.Screen name="OpenLink" component={OpenLinkScreen} />
+        <Stack.Screen name="Shortcuts" component={ShortcutsScreen} />
         <Stack.Screen name="LinkDevice" component={LinkDeviceScreen} />
         <Stack.Screen name="ShowCode" component={ShowCodeScreen} />
         <Stack.Screen name="EnterCode" component={EnterCodeScreen} />

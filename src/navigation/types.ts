@@ -1,4 +1,4 @@
-import type { SavedPlaceId } from "@evenway/core";
+import type { SavedPlaceId, SearchLink } from "@evenway/core";
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type {
   NativeStackNavigationProp,
@@ -20,6 +20,7 @@ export type RootStackParamList = {
   Searching: undefined;
   Results: { planId: string };
   ResultDetail: { planId: string; stopId: string };
+  OpenLink: { link: SearchLink };
   Shortcuts: undefined;
   LinkDevice: undefined;
   ShowCode: undefined;
