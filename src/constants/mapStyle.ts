@@ -2,7 +2,7 @@ import { colord } from "colord";
 import type { Theme } from "./theme";
 
 const LIGHT_MAP_COLORS = { land: "#F1EFE9", water: "#B9DAF2", park: "#D9EAD3", road: "#FFFFFF" };
-const DARK_MAP_COLORS = { land: "#22212A", water: "#1A3450", park: "#1F3026", road: "#33313E" };
+const DARK_MAP_COLORS = { land: "#282732", water: "#1E3D5C", park: "#26362E", road: "#373544" };
 
 export function getMapColors({ isDark, colors }: Theme) {
   return {

@@ -29,7 +29,7 @@ const BaseLayer = ({ camera, colors, lines }: BaseLayerProps) => {
         stroke={colors.road}
         strokeWidth={3}
       />
-      <path d={tracePaths(railPaths)} stroke={colors.road} strokeWidth={1.5} />
+      <path d={tracePaths(railPaths)} stroke={colors.road} strokeWidth={1.25} opacity={0.7} />
       {THAMES.map(({ widthMeters, path }) => (
         <path
           key={widthMeters}
@@ -47,7 +47,7 @@ const BaseLayer = ({ camera, colors, lines }: BaseLayerProps) => {
             d={tracePaths(paths)}
             stroke={needsOutline(color, colors.land) ? colors.label : color}
             strokeWidth={1.25}
-            opacity={0.26}
+            opacity={0.22}
           />
         );
       })}

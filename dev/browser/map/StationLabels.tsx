@@ -38,7 +38,7 @@ const StationLabels = ({
   for (const station of stations) {
     const point = camera.project(station);
     const isInView =
-      point.x > EDGE_CLEARANCE &&
+      point.x > padding.left + EDGE_CLEARANCE / 2 &&
       point.x < camera.width - EDGE_CLEARANCE &&
       point.y > padding.top &&
       point.y < camera.height - EDGE_CLEARANCE;

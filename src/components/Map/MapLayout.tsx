@@ -1,12 +1,11 @@
 import { useMemo, type ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { RADII, SHADOWS, SPACING, MIN_TOUCH_SIZE } from "../../constants/theme";
+import { MIN_TOUCH_SIZE, RADII, SHADOWS, SPACING } from "../../constants/theme";
 import { useServices } from "../../contexts/ServicesContext";
 import type { MapProps } from "../../dependencies";
 import { useLayout } from "../../hooks/Global/useLayout";
 import { createThemedStyles, useTheme } from "../../hooks/Global/useTheme";
-import BackButton from "../Global/BackButton";
 
 const SIDE_PANEL_WIDTH = 400;
 /** At the default text size. The map gives up height to keep it, down to `MIN_MAP_HEIGHT`. */
@@ -19,7 +18,8 @@ interface MapLayoutProps extends Omit<MapProps, "padding"> {
   /** The largest share of the window's height that the map takes when it is above the panel. */
   maxMapRatio: number;
   panelColor: "surface" | "background";
-  hasBackButton?: boolean;
+  /** Icon buttons, stacked over the top left corner of the map. */
+  controls?: ReactNode;
   /** The panel's content, which applies the bottom safe area itself. */
   children: ReactNode;
 }
@@ -28,7 +28,7 @@ interface MapLayoutProps extends Omit<MapProps, "padding"> {
 const MapLayout = ({
   maxMapRatio,
   panelColor,
-  hasBackButton = false,
+  controls,
   children,
   ...mapProps
 }: MapLayoutProps) => {
@@ -39,6 +39,7 @@ const MapLayout = ({
   const { height, fontScale } = useWindowDimensions();
   const { top, right, bottom, left } = useSafeAreaInsets();
 
+  const hasControls = controls !== undefined;
   const usableHeight = height - top;
   const mapHeight = Math.max(
     MIN_MAP_HEIGHT,
@@ -49,9 +50,9 @@ const MapLayout = ({
       top: top + PIN_MARGIN,
       right: PIN_MARGIN + (isWide ? 0 : right),
       bottom: PIN_MARGIN + (isWide ? bottom : RADII.sheet),
-      left: left + PIN_MARGIN + (hasBackButton ? MIN_TOUCH_SIZE : 0),
+      left: left + PIN_MARGIN + (hasControls ? MIN_TOUCH_SIZE : 0),
     }),
-    [top, right, bottom, left, isWide, hasBackButton],
+    [top, right, bottom, left, isWide, hasControls],
   );
 
   const mapStyle = isWide ? styles.sideMap : { height: top + mapHeight + RADII.sheet };
@@ -61,9 +62,9 @@ const MapLayout = ({
 
   return (
     <View style={[styles.screen, isWide && styles.row]}>
-      {hasBackButton && (
-        <View style={[styles.backButton, { top: top + SPACING.sm, left: left + SPACING.md }]}>
-          <BackButton variant="floating" />
+      {hasControls && (
+        <View style={[styles.controls, { top: top + SPACING.sm, left: left + SPACING.md }]}>
+          {controls}
         </View>
       )}
       <View style={mapStyle}>
@@ -79,7 +80,7 @@ const MapLayout = ({
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   row: { flexDirection: "row" },
-  backButton: { position: "absolute", zIndex: 1 },
+  controls: { position: "absolute", zIndex: 1, gap: SPACING.xs },
   sideMap: { flex: 1 },
   panel: { overflow: "hidden", boxShadow: SHADOWS.card },
   lowerPanel: {

@@ -3,6 +3,7 @@ import { RADII } from "../../constants/theme";
 import { createThemedStyles } from "../../hooks/Global/useTheme";
 
 const BAR_HEIGHT = 7;
+const MIN_BAR_WIDTH = 56;
 
 interface MinutesBarProps {
   /** From 0 to 1. */
@@ -22,6 +23,7 @@ const MinutesBar = ({ fraction, color }: MinutesBarProps) => {
 const useStyles = createThemedStyles(({ colors }) => ({
   track: {
     flexGrow: 1,
+    flexBasis: MIN_BAR_WIDTH,
     height: BAR_HEIGHT,
     borderRadius: RADII.pill,
     backgroundColor: colors.border,

@@ -6,10 +6,11 @@ import AppText from "../Global/AppText";
 import Avatar from "../Global/Avatar";
 import MinutesBar from "./MinutesBar";
 
-/** The width of a wide character at the default text size. */
-const CHARACTER_WIDTH = 9;
+// Text widths at the default text size. Equal widths in every row keep the bars comparable.
+const WIDE_CHARACTER_WIDTH = 9;
 const MAX_INLINE_LABEL_WIDTH = 76;
 const MINUTES_WIDTH = 54;
+const LEAVE_BY_WIDTH = 96;
 
 interface PersonBarsProps {
   personTimes: PersonTime[];
@@ -17,11 +18,11 @@ interface PersonBarsProps {
   scaleMinutes: number;
 }
 
-/** A bar per person, beside a short name or below a long name or a "Leave by" time. */
+/** A bar per person: beside a short name, or below a long name and beside any "Leave by" time. */
 const PersonBars = ({ personTimes, scaleMinutes }: PersonBarsProps) => {
   const { fontScale } = useWindowDimensions();
   const labelLength = Math.max(...personTimes.map(({ label }) => label.length));
-  const labelWidth = (labelLength * CHARACTER_WIDTH + SPACING.xs) * fontScale;
+  const labelWidth = (labelLength * WIDE_CHARACTER_WIDTH + SPACING.xs) * fontScale;
   const isInline =
     labelWidth <= MAX_INLINE_LABEL_WIDTH && !personTimes.some(({ leaveBy }) => leaveBy);
 
@@ -34,28 +35,39 @@ const PersonBars = ({ personTimes, scaleMinutes }: PersonBarsProps) => {
         return (
           <View key={personId} style={styles.row}>
             <Avatar label={label} personIndex={personIndex} size={22} />
-            <View style={styles.content}>
+            <View style={styles.flexible}>
               <View style={styles.row}>
-                <View style={isInline ? { width: labelWidth } : styles.captions}>
-                  <AppText variant="caption" color="secondaryText" numberOfLines={1}>
-                    {label}
-                  </AppText>
-                  {leaveBy && (
-                    <AppText variant="caption" isTabular>
-                      {leaveBy}
-                    </AppText>
-                  )}
-                </View>
+                <AppText
+                  variant="caption"
+                  color="secondaryText"
+                  numberOfLines={isInline ? 1 : 2}
+                  style={isInline ? { width: labelWidth } : styles.flexible}
+                >
+                  {label}
+                </AppText>
                 {isInline && bar}
                 <AppText
                   variant="captionStrong"
                   isTabular
-                  style={[styles.minutes, { minWidth: MINUTES_WIDTH * fontScale }]}
+                  style={[styles.figure, { minWidth: MINUTES_WIDTH * fontScale }]}
                 >
                   {formatMinutes(minutes)}
                 </AppText>
               </View>
-              {!isInline && bar}
+              {!isInline && (
+                <View style={[styles.row, styles.barRow]}>
+                  {bar}
+                  {leaveBy && (
+                    <AppText
+                      variant="caption"
+                      isTabular
+                      style={[styles.figure, { minWidth: LEAVE_BY_WIDTH * fontScale }]}
+                    >
+                      {leaveBy}
+                    </AppText>
+                  )}
+                </View>
+              )}
             </View>
           </View>
         );
@@ -67,16 +79,10 @@ const PersonBars = ({ personTimes, scaleMinutes }: PersonBarsProps) => {
 const styles = StyleSheet.create({
   inlineRows: { gap: 6 },
   stackedRows: { gap: SPACING.sm },
-  row: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
-  content: { flex: 1, gap: 2 },
-  captions: {
-    flex: 1,
-    flexDirection: "row",
-    flexWrap: "wrap",
-    justifyContent: "space-between",
-    columnGap: SPACING.sm,
-  },
-  minutes: { textAlign: "right" },
+  row: { flexDirection: "row", alignItems: "center", columnGap: SPACING.sm },
+  barRow: { minHeight: SPACING.md, flexWrap: "wrap" },
+  flexible: { flex: 1 },
+  figure: { textAlign: "right" },
 });
 
 export default PersonBars;

@@ -1,6 +1,6 @@
 import type { MeetingResult, Plan } from "@evenway/core";
-import { View } from "react-native";
-import { SPACING } from "../../constants/theme";
+import { Pressable, StyleSheet, View } from "react-native";
+import { RADII, SPACING } from "../../constants/theme";
 import { useLayout } from "../../hooks/Global/useLayout";
 import { createThemedStyles, useTheme } from "../../hooks/Global/useTheme";
 import {
@@ -14,7 +14,6 @@ import AppText from "../Global/AppText";
 import Badge from "../Global/Badge";
 import Card from "../Global/Card";
 import Circle from "../Global/Circle";
-import Touchable from "../Global/Touchable";
 import PersonBars from "./PersonBars";
 import ResultFacts from "./ResultFacts";
 import VerdictBadge from "./VerdictBadge";
@@ -30,21 +29,15 @@ interface ResultCardProps {
   onPress: () => void;
 }
 
+/** A chart of one result, covered by a button whose label says the same in one sentence. */
 const ResultCard = ({ result, plan, scaleMinutes, isHighlighted, onPress }: ResultCardProps) => {
   const styles = useStyles();
   const { colors } = useTheme();
   const { isCompact } = useLayout();
-  const hasAccessWarning = !isAccessConfirmed(result);
 
   return (
-    <Touchable
-      testID={`result-card-${result.rank}`}
-      aria-label={describeResult(result, plan)}
-      accessibilityHint="Shows everyone’s route"
-      accessibilityState={{ selected: isHighlighted }}
-      onPress={onPress}
-    >
-      <Card style={[styles.card, isHighlighted && styles.highlighted]}>
+    <View testID={`result-card-${result.rank}`}>
+      <Card aria-hidden style={[styles.card, isHighlighted && styles.highlighted]}>
         <View style={styles.heading}>
           <Circle size={32} backgroundColor={isHighlighted ? colors.primary : colors.neutralFill}>
             <AppText variant="label" color="onFill" allowFontScaling={false}>
@@ -56,21 +49,31 @@ const ResultCard = ({ result, plan, scaleMinutes, isHighlighted, onPress }: Resu
             <AppText variant="caption" color="secondaryText">
               {summarizeTimes(result)}
             </AppText>
+            {isCompact && (
+              <View style={[styles.badgeRow, styles.compactVerdict]}>
+                <VerdictBadge result={result} />
+              </View>
+            )}
           </View>
           {!isCompact && <VerdictBadge result={result} />}
         </View>
         <PersonBars personTimes={listPersonTimes(result, plan)} scaleMinutes={scaleMinutes} />
         <ResultFacts result={result} />
-        {(isCompact || hasAccessWarning) && (
-          <View style={styles.badges}>
-            {isCompact && <VerdictBadge result={result} />}
-            {hasAccessWarning && (
-              <Badge label={ACCESS_UNCONFIRMED_LABEL} icon="alert-circle" tone="warning" />
-            )}
+        {!isAccessConfirmed(result) && (
+          <View style={styles.badgeRow}>
+            <Badge label={ACCESS_UNCONFIRMED_LABEL} icon="alert-circle" tone="warning" />
           </View>
         )}
       </Card>
-    </Touchable>
+      <Pressable
+        role="button"
+        aria-label={describeResult(result, plan)}
+        accessibilityHint="Shows everyone’s route"
+        accessibilityState={{ selected: isHighlighted }}
+        onPress={onPress}
+        style={({ pressed }) => [StyleSheet.absoluteFill, styles.button, pressed && styles.pressed]}
+      />
+    </View>
   );
 };
 
@@ -82,9 +85,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.surface,
   },
   highlighted: { borderColor: colors.primary },
+  button: { borderRadius: RADII.card },
+  pressed: { opacity: 0.1, backgroundColor: colors.primaryText },
   heading: { flexDirection: "row", alignItems: "center", gap: 10 },
   titles: { flex: 1 },
-  badges: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
+  badgeRow: { flexDirection: "row" },
+  compactVerdict: { marginTop: SPACING.xs },
 }));
 
 export default ResultCard;

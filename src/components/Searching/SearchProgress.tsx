@@ -29,7 +29,7 @@ const SearchProgress = ({ run, onCancel }: SearchProgressProps) => {
   useAnnouncement(getProgressAnnouncement(run));
 
   return (
-    <MapLayout {...mapContent} maxMapRatio={0.45} panelColor="surface">
+    <MapLayout {...mapContent} maxMapRatio={0.42} panelColor="surface">
       <ScrollView contentContainerStyle={styles.content} tabIndex={0}>
         <PanelHeading title="Finding a fair spot" plan={run.plan} />
         <ProgressBar

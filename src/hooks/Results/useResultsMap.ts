@@ -6,23 +6,29 @@ import { listAreaCorners } from "../../utils/mapGeometry";
 import { useTheme } from "../Global/useTheme";
 
 /** Limits the zoom when all points coincide. */
-const MIN_VISIBLE_RADIUS_METERS = 300;
+const MIN_VISIBLE_RADIUS_METERS = 150;
+
+interface ResultsMapOptions {
+  selectedIndex: number;
+  /** Fits the camera to the results alone, without the starting points. */
+  isZoomedIn: boolean;
+  onSelect: (index: number) => void;
+}
 
 export function useResultsMap(
   { plan, results }: CompletedSearch,
-  selectedIndex: number,
-  onSelect: (index: number) => void,
+  { selectedIndex, isZoomedIn, onSelect }: ResultsMapOptions,
 ): Omit<MapProps, "padding"> {
   const theme = useTheme();
   const planMarkers = useMemo(() => createPlanMarkers(plan), [plan]);
   const fittedPoints = useMemo(
     () => [
-      ...planMarkers.map(({ coordinates }) => coordinates),
+      ...(isZoomedIn ? [] : planMarkers.map(({ coordinates }) => coordinates)),
       ...results.flatMap(({ candidate }) =>
         listAreaCorners({ centroid: candidate, radiusMeters: MIN_VISIBLE_RADIUS_METERS }),
       ),
     ],
-    [planMarkers, results],
+    [isZoomedIn, planMarkers, results],
   );
   const resultMarkers = results.map((result, index) => ({
     ...createResultMarker(result, index === selectedIndex, theme),

@@ -2,13 +2,26 @@ import type { Plan } from "@evenway/core";
 import { useNavigation } from "@react-navigation/native";
 import { useServices } from "../../contexts/ServicesContext";
 import type { RootNavigation } from "../../navigation/types";
+import type { Draft } from "../../stores/planStore";
+import { useRecentPlans } from "../Plan/useRecentPlans";
 
-/** Returns a function that opens Plan with `plan` filled in. Plan cannot hold an en-route plan. */
+function serializeDraft({ people, timing, time }: Draft): string {
+  return JSON.stringify([people, timing, time]);
+}
+
+/**
+ * Returns a function that opens Plan. A plan that is not the draft, such as one from a link, is
+ * filled in first, unless it is en-route: Plan has no field for a destination.
+ */
 export function useChangePlan(): (plan?: Plan) => void {
   const { planStore } = useServices();
+  const { reusePlan } = useRecentPlans();
   const navigation = useNavigation<RootNavigation>();
   return (plan) => {
-    if (plan && !plan.onwardDestination) planStore.getState().loadDraft(plan);
+    const { draft } = planStore.getState();
+    if (plan && !plan.onwardDestination && serializeDraft(plan) !== serializeDraft(draft)) {
+      reusePlan(plan);
+    }
     navigation.popTo("Tabs", { screen: "Plan" });
   };
 }

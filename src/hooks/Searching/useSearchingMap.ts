@@ -38,8 +38,8 @@ export function useSearchingMap(run: SearchRun): Omit<MapProps, "padding"> {
   }, [planMarkers, area, isLocating]);
 
   const markers = [
-    ...planMarkers,
     ...results.slice(0, 1).map((leader) => createLeaderMarker(leader, theme)),
+    ...planMarkers,
     ...candidates.map((progress) => createCandidateMarker(progress, theme)),
   ];
   return { markers, area, fittedPoints };
