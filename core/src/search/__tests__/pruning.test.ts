@@ -11,22 +11,27 @@ import { completeSearch, createProxyError, installFakeClock } from "./support/se
 
 installFakeClock();
 
-/** Narrow ranges make ties common. The estimates are unrelated to the true minutes. */
-const tripArbitrary = fc.record({
-  minutes: fc.integer({ min: 20, max: 24 }),
-  walkMinutes: fc.nat(2),
-  changes: fc.nat(1),
-  estimatedMinutes: fc.nat(60),
-  latencyMs: fc.integer({ min: 1, max: 3000 }),
-  isMissing: fc.nat(19).map((value) => value === 7),
-  isFailing: fc.nat(19).map((value) => value === 7),
-});
+/** A `variation` of 0 makes most scores and bounds tie. Estimates are unrelated to true minutes. */
+function createTripArbitrary(variation) {
+  return fc.record({
+    minutes: fc.integer({ min: 20, max: 21 + 4 * variation }),
+    walkMinutes: fc.nat(2 * variation),
+    changes: fc.nat(Math.min(variation, 3)),
+    estimatedMinutes: fc.nat(60),
+    latencyMs: fc.integer({ min: 1, max: 3000 }),
+    isMissing: fc.nat(19).map((value) => value === 7),
+    isFailing: fc.nat(19).map((value) => value === 7),
+  });
+}
 
 /** `table[station][person]` is one trip. */
-const tableArbitrary = fc.integer({ min: 2, max: 5 }).chain((personCount) => {
-  const row = fc.array(tripArbitrary, { minLength: personCount, maxLength: personCount });
-  return fc.array(row, { minLength: 1, maxLength: 30, size: "max" });
-});
+const tableArbitrary = fc
+  .tuple(fc.integer({ min: 2, max: 5 }), fc.constantFrom(0, 1, 10))
+  .chain(([personCount, variation]) => {
+    const rowLength = { minLength: personCount, maxLength: personCount };
+    const row = fc.array(createTripArbitrary(variation), rowLength);
+    return fc.array(row, { minLength: 1, maxLength: 30, size: "max" });
+  });
 
 const formatStopId = (index) => `S${String(index).padStart(2, "0")}`;
 
