@@ -14,6 +14,7 @@ import { formatChanges, formatMinutes } from "./resultText";
 import { formatTimeWithDay } from "./timeText";
 import { getLeaveTimeMs } from "./trips";
 
+const NO_BREAK_SPACE = "\u00A0";
 const RANK_LABELS = ["Fairest", "2nd fairest", "3rd fairest", "4th fairest", "5th fairest"];
 
 /** "Fairest of 30 spots" or "2nd fairest of 30 spots" */
@@ -36,7 +37,9 @@ export function describeEffort({ legs, walkMinutes, changes }: PersonRoute): str
 
 /** "Walk 4 min, wait 3 min" or "Change: walk 2 min" */
 export function describeTransfer({ steps, isChange }: TransferSegment): string {
-  const text = steps.map(({ kind, minutes }) => `${kind} ${formatMinutes(minutes)}`).join(", ");
+  const text = steps
+    .map(({ kind, minutes }) => `${kind} ${formatMinutes(minutes)}`.replaceAll(" ", NO_BREAK_SPACE))
+    .join(", ");
   return isChange ? `Change: ${text}` : text.charAt(0).toUpperCase() + text.slice(1);
 }
 

@@ -5,7 +5,12 @@ import { useLayout } from "../../hooks/Global/useLayout";
 import { useNow } from "../../hooks/Global/useNow";
 import { createThemedStyles } from "../../hooks/Global/useTheme";
 import { formatBalance, formatMinutes } from "../../utils/resultText";
-import { describeClockZone, formatClockTime, formatDate, formatDay } from "../../utils/timeText";
+import {
+  describeClockZone,
+  formatClockTime,
+  formatDate,
+  formatTimeWithDay,
+} from "../../utils/timeText";
 import { getLastArrivalMs } from "../../utils/trips";
 import AppText from "../Global/AppText";
 import ContentColumn from "../Global/ContentColumn";
@@ -17,6 +22,7 @@ const MIN_TILE_WIDTH = 76;
 
 interface HeroFiguresProps {
   result: MeetingResult;
+  meetingTimeMs: number;
 }
 
 function listFigures({ enRoute, routes, totalMinutes, balance }: MeetingResult) {
@@ -36,14 +42,14 @@ function listFigures({ enRoute, routes, totalMinutes, balance }: MeetingResult) 
 }
 
 /** The part of the hero that scrolls away. */
-const HeroFigures = ({ result }: HeroFiguresProps) => {
+const HeroFigures = ({ result, meetingTimeMs }: HeroFiguresProps) => {
   const styles = useStyles();
   const { fontScale, height } = useWindowDimensions();
   const { isCompact } = useLayout();
   const nowMs = useNow(MINUTE_MS);
-  const arrivalMs = getLastArrivalMs(result.routes);
-  const day = formatDate(arrivalMs) !== formatDate(nowMs) && formatDay(arrivalMs, nowMs);
-  const timeNote = [day, describeClockZone(arrivalMs)].filter(Boolean).join(" · ");
+  const isToday = formatDate(meetingTimeMs) === formatDate(nowMs);
+  const dayNote = !isToday && `Meeting at ${formatTimeWithDay(meetingTimeMs, nowMs)}`;
+  const timeNote = [dayNote, describeClockZone(meetingTimeMs)].filter(Boolean).join(". ");
 
   return (
     <View>

@@ -1,6 +1,6 @@
 import type { Boarding } from "@evenway/core";
 import { StyleSheet, View } from "react-native";
-import { SPACING } from "../../constants/theme";
+import { SPACING, TONES } from "../../constants/theme";
 import { useLiveArrival } from "../../hooks/ResultDetail/useLiveArrival";
 import { describeAge, formatCountdown } from "../../utils/journeyText";
 import { formatClockTime } from "../../utils/timeText";
@@ -25,24 +25,25 @@ const LiveArrival = ({ boarding }: LiveArrivalProps) => {
   }
 
   const { hint, isStale } = arrival;
-  const tone = isStale ? "warning" : "success";
+  const tone = isStale ? "neutral" : "success";
+  const color = TONES[tone].foreground;
   return (
     <View accessible accessibilityHint="Live arrival" testID="live-arrival">
       <Note tone={tone} icon={isStale ? "cloud-offline-outline" : "radio-outline"}>
         <View style={styles.service}>
-          <AppText variant="captionStrong" color={tone} style={styles.destination}>
+          <AppText variant="captionStrong" color={color} style={styles.destination}>
             {hint.destination ? `To ${hint.destination}` : "Next service"}
           </AppText>
           <TickingText
             variant="captionStrong"
-            color={tone}
+            color={color}
             formatText={(nowMs) => formatCountdown(Date.parse(hint.expectedArrival) - nowMs)}
           />
         </View>
         {isStale && (
           <TickingText
             variant="caption"
-            color={tone}
+            color={color}
             formatText={(nowMs) => describeAge(nowMs - Date.parse(hint.fetchedAt))}
           />
         )}

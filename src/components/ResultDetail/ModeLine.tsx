@@ -23,7 +23,7 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     alignItems: "center",
     columnGap: 6,
-    rowGap: 2,
+    rowGap: 3,
   },
 });
 

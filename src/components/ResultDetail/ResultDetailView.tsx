@@ -36,7 +36,7 @@ const ResultDetailView = ({ search, result }: ResultDetailViewProps) => {
         title={result.candidate.name}
       />
       <ScrollView>
-        <HeroFigures result={result} />
+        <HeroFigures result={result} meetingTimeMs={meeting.timeMs} />
         <ContentColumn style={styles.content}>
           <StatusBanner trips={trips} />
           {trips.map((trip, index) => (

@@ -45,7 +45,7 @@ const ShareSheet = ({ meeting, onClose }: ShareSheetProps) => {
 };
 
 const styles = StyleSheet.create({
-  actions: { gap: SPACING.sm },
+  actions: { gap: SPACING.md },
   footnote: { textAlign: "center" },
 });
 

@@ -53,10 +53,10 @@ const TimelineStop = ({ row, day, children }: TimelineStopProps) => {
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: SPACING.sm },
   time: { lineHeight: TYPOGRAPHY.bodyStrong.lineHeight },
-  content: { flex: 1, gap: SPACING.xs },
+  content: { flex: 1, gap: 6 },
   spaced: { paddingBottom: SPACING.md },
   heading: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: SPACING.sm },
-  name: { flexShrink: 1 },
+  name: { maxWidth: "100%" },
 });
 
 export default TimelineStop;

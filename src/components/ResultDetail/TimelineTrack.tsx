@@ -47,7 +47,7 @@ const TimelineTrack = ({ segment }: TimelineTrackProps) => {
   return (
     <View aria-hidden style={styles.track}>
       <View style={[styles.line, { top: top + NODE_SIZE, bottom: -top }]}>{renderLine()}</View>
-      <View style={[styles.node, { marginTop: top }]} />
+      <View style={[styles.node, !segment && styles.lastNode, { marginTop: top }]} />
     </View>
   );
 };
@@ -65,6 +65,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.text,
     backgroundColor: colors.surface,
   },
+  lastNode: { borderColor: colors.primaryText, backgroundColor: colors.primaryText },
 }));
 
 export default TimelineTrack;

@@ -29,18 +29,16 @@ const TransitDetails = ({ leg, rowName, boarding }: TransitDetailsProps) => {
   const accessibilityLabel = `${describeService(leg)}, ${length}`;
 
   const summary = (
-    <>
-      <ModeLine icon={mode.icon}>
-        <LineBadge lineId={leg.lineId} name={leg.lineName ?? mode.label} mode={leg.mode} />
-        {leg.towards ? <AppText variant="caption">to {leg.towards}</AppText> : null}
-      </ModeLine>
+    <ModeLine icon={mode.icon}>
+      <LineBadge lineId={leg.lineId} name={leg.lineName ?? mode.label} mode={leg.mode} />
+      {leg.towards ? <AppText variant="caption">to {leg.towards}</AppText> : null}
       <View style={styles.length}>
         <AppText variant="caption" color="secondaryText" style={styles.lengthText}>
           {length}
         </AppText>
         {hasStopList && <Icon name={isExpanded ? "chevron-up" : "chevron-down"} size={15} />}
       </View>
-    </>
+    </ModeLine>
   );
 
   return (
@@ -73,8 +71,8 @@ const TransitDetails = ({ leg, rowName, boarding }: TransitDetailsProps) => {
 };
 
 const styles = StyleSheet.create({
-  summary: { minHeight: MIN_TOUCH_SIZE, justifyContent: "center", gap: SPACING.xs },
-  length: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
+  summary: { minHeight: MIN_TOUCH_SIZE, justifyContent: "center" },
+  length: { width: "100%", flexDirection: "row", alignItems: "center", gap: SPACING.xs },
   lengthText: { flexShrink: 1 },
 });
 

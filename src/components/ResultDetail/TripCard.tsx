@@ -1,6 +1,7 @@
 import { hasAccessNeeds, MINUTE_MS, type Timing } from "@evenway/core";
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../constants/theme";
+import { useLayout } from "../../hooks/Global/useLayout";
 import { useNow } from "../../hooks/Global/useNow";
 import { describeDeparture, describeEffort } from "../../utils/journeyText";
 import type { Trip } from "../../utils/trips";
@@ -16,11 +17,12 @@ interface TripCardProps {
 }
 
 const TripCard = ({ trip, timing }: TripCardProps) => {
+  const { isCompact } = useLayout();
   const nowMs = useNow(MINUTE_MS);
-  const { title, person, personIndex, route, destination } = trip;
+  const { title, person, personIndex, route } = trip;
   const hasLegs = route.legs.length > 0;
   return (
-    <Card testID={`trip-${trip.id}`} style={styles.card}>
+    <Card testID={`trip-${trip.id}`} style={[styles.card, isCompact && styles.compactCard]}>
       <View accessible style={styles.header}>
         <Avatar label={person.label} personIndex={personIndex} />
         <View style={styles.summary}>
@@ -41,7 +43,7 @@ const TripCard = ({ trip, timing }: TripCardProps) => {
             </AppText>
           )}
           <AppText variant="caption" color="secondaryText">
-            {hasLegs ? describeEffort(route) : `Already at ${destination.name}`}
+            {hasLegs ? describeEffort(route) : "Already there"}
           </AppText>
         </View>
       </View>
@@ -55,10 +57,11 @@ const TripCard = ({ trip, timing }: TripCardProps) => {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.md },
+  compactCard: { paddingHorizontal: SPACING.md },
   header: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
   summary: { flex: 1 },
   titleRow: { flexDirection: "row", alignItems: "baseline", gap: SPACING.sm },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
 });
 
 export default TripCard;
