@@ -5,13 +5,11 @@ import { LOOPBACK_HOST, type BackendPorts } from "../shared/backendAddress";
 import { findFreeBackendPorts, startBackend, warmStationIndex } from "./backend";
 import { startEmulators } from "./emulators";
 import { getRepositoryPath } from "./paths";
-import { runProcess } from "./processes";
+import { runProcess, type ManagedProcess } from "./processes";
 import { createTemporaryDirectory } from "./runScript";
 
 /** A Tuesday noon in London. The clocks of the page, functions and simulator all start here. */
 const START_TIME_MS = Date.parse("2026-06-09T12:00:00+01:00");
-
-const SIMULATOR_LATENCY_MS = 50;
 
 export interface TestStack {
   /** The origin that serves the web export and the `/_control` routes. */
@@ -39,10 +37,10 @@ export async function startTestStack(): Promise<TestStack> {
     host: LOOPBACK_HOST,
     ports,
     clockOffsetMs,
-    simulatorLatencyMs: SIMULATOR_LATENCY_MS,
     onOutput: (text: string) => (emulatorOutput += text),
   };
   const backend = await startBackend(settings);
+  let emulators: ManagedProcess | null = backend.emulators;
   await warmStationIndex(ports);
 
   const port = await getPort({ host: LOOPBACK_HOST });
@@ -52,11 +50,12 @@ export async function startTestStack(): Promise<TestStack> {
       response.type("text").send(emulatorOutput);
     })
     .post("/_control/kill-emulators", async (_request, response) => {
-      await backend.emulators.kill();
+      await emulators?.kill();
+      emulators = null;
       response.end();
     })
     .post("/_control/start-emulators", async (_request, response) => {
-      backend.emulators = await startEmulators(backend.projectDirectory, settings);
+      emulators ??= await startEmulators(backend.projectDirectory, settings);
       response.end();
     })
     .listen(port, LOOPBACK_HOST);
