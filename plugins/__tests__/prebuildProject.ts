@@ -1,10 +1,12 @@
 import { execFile } from "node:child_process";
-import { cp, mkdtemp, symlink } from "node:fs/promises";
+import { readFileSync } from "node:fs";
+import { cp, mkdtemp, rm, symlink } from "node:fs/promises";
 import os from "node:os";
 import path from "node:path";
 import { promisify } from "node:util";
 
 const REPOSITORY_ROOT = path.resolve(__dirname, "../..");
+const PREBUILD_TIMEOUT_MS = 240_000;
 const PROJECT_FILES = ["package.json", "app.json", "app.config.ts", "assets", "plugins"];
 
 export const RELEASE_ENVIRONMENT = {
@@ -38,4 +40,17 @@ export function runExpo(projectRoot, args, environment) {
       ...environment,
     },
   });
+}
+
+/** Generates the native project of `platform` before the tests of a file, and removes it after. */
+export function setUpPrebuild(platform) {
+  let projectRoot;
+  beforeAll(async () => {
+    projectRoot = await copyProject();
+    await runExpo(projectRoot, ["prebuild", "--no-install", "-p", platform], RELEASE_ENVIRONMENT);
+  }, PREBUILD_TIMEOUT_MS);
+  afterAll(() => rm(projectRoot, { recursive: true }));
+
+  const getPath = (relativePath) => path.join(projectRoot, relativePath);
+  return { getPath, readText: (relativePath) => readFileSync(getPath(relativePath), "utf8") };
 }

@@ -1,0 +1,29 @@
+import { rm } from "node:fs/promises";
+import { copyProject, RELEASE_ENVIRONMENT, runExpo } from "./prebuildProject";
+
+const INCOMPLETE_ENVIRONMENT = {
+  ...RELEASE_ENVIRONMENT,
+  EXPO_PUBLIC_FIREBASE_APP_ID: " ",
+  ANDROID_GOOGLE_MAPS_API_KEY: undefined,
+};
+
+let projectRoot;
+beforeAll(async () => {
+  projectRoot = await copyProject();
+});
+afterAll(() => rm(projectRoot, { recursive: true }));
+
+test.each(["export", "prebuild --no-install -p ios", "prebuild --no-install -p android"])(
+  "expo %s fails and names the variables that are blank or unset",
+  async (command) => {
+    await expect(runExpo(projectRoot, command.split(" "), INCOMPLETE_ENVIRONMENT)).rejects.toThrow(
+      "A release build needs EXPO_PUBLIC_FIREBASE_APP_ID, ANDROID_GOOGLE_MAPS_API_KEY.",
+    );
+  },
+);
+
+test("reading the config needs no variable", async () => {
+  const { stdout } = await runExpo(projectRoot, ["config", "--json"], {});
+
+  expect(JSON.parse(stdout).name).toBe("Evenway");
+});
