@@ -23,7 +23,7 @@ export interface AppOptions extends Pick<
   isSimulatorMarkerVisible?: boolean;
 }
 
-export const PHONE_VIEWPORT = { width: 390, height: 844 };
+const PHONE_VIEWPORT = { width: 390, height: 844 };
 export const PHONE_SAFE_AREA_INSETS = { top: 47, bottom: 34 };
 
 const ACTION_TIMEOUT_MS = 45_000;
