@@ -9,7 +9,9 @@ const REQUIRED_VARIABLES = [
   "ANDROID_GOOGLE_MAPS_API_KEY",
 ];
 
-function assertReleaseEnvironment(environment: Partial<Record<string, string>>): void {
+const environment: Partial<Record<string, string>> = process.env;
+
+function assertReleaseEnvironment(): void {
   const missingNames = REQUIRED_VARIABLES.filter((name) => !environment[name]?.trim());
   if (missingNames.length === 0) return;
   throw new Error(
@@ -22,7 +24,7 @@ function withPrebuildCheck(config: ExpoConfig, platform: "ios" | "android"): Exp
   return withDangerousMod(config, [
     platform,
     (modConfig) => {
-      assertReleaseEnvironment(process.env);
+      assertReleaseEnvironment();
       return modConfig;
     },
   ]);
@@ -30,9 +32,9 @@ function withPrebuildCheck(config: ExpoConfig, platform: "ios" | "android"): Exp
 
 /** Adds the environment's settings to app.json. Tools that only read the config need none. */
 export default function createConfig({ config }: ConfigContext): ExpoConfig {
-  if (process.env.NODE_ENV === "production") assertReleaseEnvironment(process.env);
+  if (environment.NODE_ENV === "production") assertReleaseEnvironment();
 
-  const androidGoogleMapsApiKey = process.env.ANDROID_GOOGLE_MAPS_API_KEY;
+  const androidGoogleMapsApiKey = environment.ANDROID_GOOGLE_MAPS_API_KEY;
   const configWithMaps = {
     ...config,
     plugins: [...(config.plugins ?? []), ["react-native-maps", { androidGoogleMapsApiKey }]],

@@ -21,7 +21,7 @@ export interface ExampleLink {
 const FIND = { icon: "people", description: "Asks where two people start" } as const;
 const EN_ROUTE = {
   icon: "git-merge",
-  description: "Asks where they start and where you’re heading",
+  description: "Asks for their start and your destination",
 } as const;
 const PLACE_HINT = "A place can be a station, an address, “home”, “work” or “my location”.";
 
@@ -61,7 +61,7 @@ export const EXAMPLE_LINKS: ExampleLink[] = [
     url: "evenway://find?from=home&from=Stratford",
   },
   {
-    title: "Meet Brixton on the way to Work",
+    title: "A friend on the way to Work",
     url: "evenway://en-route?meet=Brixton&to=work",
   },
   {

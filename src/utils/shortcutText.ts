@@ -11,7 +11,7 @@ import { joinNames } from "./planText";
 export const LINK_FAULT_MESSAGES: Record<LinkFault, string> = {
   linkTooLong: "That link is too long to open",
   unknownAction: "That link isn’t one Evenway knows. See Voice and shortcuts in Settings.",
-  tooManyPeople: `A plan holds up to ${MAX_PERSON_COUNT} people, so only the first ${MAX_PERSON_COUNT} are here`,
+  tooManyPeople: `A plan holds up to ${MAX_PERSON_COUNT} people, so the rest were left out`,
   tooManyPeopleEnRoute: "Meeting on the way works for you and one other person",
   invalidMode: "A travel mode in that link wasn’t understood. Check how everyone travels.",
   invalidAccess: "An access need in that link wasn’t understood. Check each person’s needs.",

@@ -11,7 +11,7 @@ import { getButton, pressButton } from "../../__tests__/support/userActions";
 const SIX_PERSON_LINK = `evenway://find?${"from=Brixton&".repeat(6)}`;
 
 it.each([
-  [SIX_PERSON_LINK, "A plan holds up to 5 people, so only the first 5 are here"],
+  [SIX_PERSON_LINK, "A plan holds up to 5 people, so the rest were left out"],
   ["evenway://find?from=Brixton&from=Ealing&time=2027-01-15T16:00Z", "Choose a future time"],
   ["evenway://find?from=Brixton&time=2027-02-15T16:00Z", "Choose a time in the next 7 days"],
   ["evenway://find?from=Brixton&timing=arriveBy&time=six", /^The time in that link wasn’t/],
