@@ -11,6 +11,8 @@ const WIDE_CHARACTER_WIDTH = 9;
 const MAX_INLINE_LABEL_WIDTH = 76;
 const MINUTES_WIDTH = 54;
 const LEAVE_BY_WIDTH = 96;
+/** `AppText` grows no further, whatever the system setting. */
+const MAX_TEXT_SCALE = 2;
 
 interface PersonBarsProps {
   personTimes: PersonTime[];
@@ -20,7 +22,7 @@ interface PersonBarsProps {
 
 /** A bar per person: beside a short name, or below a long name and beside any "Leave by" time. */
 const PersonBars = ({ personTimes, scaleMinutes }: PersonBarsProps) => {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_TEXT_SCALE);
   const labelLength = Math.max(...personTimes.map(({ label }) => label.length));
   const labelWidth = (labelLength * WIDE_CHARACTER_WIDTH + SPACING.xs) * fontScale;
   const isInline =
@@ -81,7 +83,7 @@ const styles = StyleSheet.create({
   stackedRows: { gap: SPACING.sm },
   row: { flexDirection: "row", alignItems: "center", columnGap: SPACING.sm },
   barRow: { minHeight: SPACING.md, flexWrap: "wrap" },
-  flexible: { flex: 1 },
+  flexible: { flex: 1, minWidth: 0 },
   figure: { textAlign: "right" },
 });
 

@@ -43,7 +43,13 @@ const RankedResults = ({ search, onOpenResult }: RankedResultsProps) => {
   const handlePinPress = (index: number) => {
     playHaptic("selection");
     setSelectedIndex(index);
-    void listRef.current?.scrollToIndex({ index, animated: isMotionEnabled });
+    // `scrollToIndex` stops short of the footer, which leaves the last card under the home bar.
+    const offset = listRef.current?.getLayout(index)?.y ?? 0;
+    listRef.current?.scrollToOffset({
+      offset,
+      animated: isMotionEnabled,
+      skipFirstItemOffset: false,
+    });
   };
   const mapContent = useResultsMap(search, { selectedIndex, isZoomedIn, onSelect: handlePinPress });
   const scaleMinutes = Math.max(1, ...results.map(({ maxMinutes }) => maxMinutes));

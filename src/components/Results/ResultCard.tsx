@@ -45,7 +45,12 @@ const ResultCard = ({ result, plan, scaleMinutes, isHighlighted, onPress }: Resu
             </AppText>
           </Circle>
           <View style={styles.titles}>
-            <AppText variant="cardTitle">{result.candidate.name}</AppText>
+            <View style={styles.heading}>
+              <AppText variant="cardTitle" style={styles.titles}>
+                {result.candidate.name}
+              </AppText>
+              {!isCompact && <VerdictBadge result={result} />}
+            </View>
             <AppText variant="caption" color="secondaryText">
               {summarizeTimes(result)}
             </AppText>
@@ -55,7 +60,6 @@ const ResultCard = ({ result, plan, scaleMinutes, isHighlighted, onPress }: Resu
               </View>
             )}
           </View>
-          {!isCompact && <VerdictBadge result={result} />}
         </View>
         <PersonBars personTimes={listPersonTimes(result, plan)} scaleMinutes={scaleMinutes} />
         <ResultFacts result={result} />
