@@ -1,4 +1,5 @@
-import { rm } from "node:fs/promises";
+import { rm, writeFile } from "node:fs/promises";
+import path from "node:path";
 import { copyProject, RELEASE_ENVIRONMENT, runExpo } from "./prebuildProject";
 
 const INCOMPLETE_ENVIRONMENT = {
@@ -8,10 +9,10 @@ const INCOMPLETE_ENVIRONMENT = {
 };
 
 let projectRoot;
-beforeAll(async () => {
+beforeEach(async () => {
   projectRoot = await copyProject();
 });
-afterAll(() => rm(projectRoot, { recursive: true }));
+afterEach(() => rm(projectRoot, { recursive: true }));
 
 test.each(["export", "prebuild --no-install -p ios", "prebuild --no-install -p android"])(
   "expo %s fails and names the variables that are blank or unset",
@@ -26,4 +27,16 @@ test("reading the config needs no variable", async () => {
   const { stdout } = await runExpo(projectRoot, ["config", "--json"], {});
 
   expect(JSON.parse(stdout).name).toBe("Evenway");
+});
+
+test("a production config takes its variables from .env.local", async () => {
+  const lines = Object.entries(RELEASE_ENVIRONMENT).map((entry) => entry.join("="));
+  await writeFile(path.join(projectRoot, ".env.local"), lines.join("\n"));
+
+  const { stdout } = await runExpo(projectRoot, ["config", "--json"], { NODE_ENV: "production" });
+
+  expect(JSON.parse(stdout).plugins).toContainEqual([
+    "react-native-maps",
+    { androidGoogleMapsApiKey: RELEASE_ENVIRONMENT.ANDROID_GOOGLE_MAPS_API_KEY },
+  ]);
 });

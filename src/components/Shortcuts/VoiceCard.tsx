@@ -1,46 +1,29 @@
-import { StyleSheet, View } from "react-native";
-import { RADII, SPACING } from "../../constants/theme";
-import { useTheme } from "../../hooks/Global/useTheme";
-import AppText from "../Global/AppText";
-import FadeIn from "../Global/FadeIn";
-import Gradient from "../Global/Gradient";
+import { View } from "react-native";
+import { RADII } from "../../constants/theme";
+import { createThemedStyles } from "../../hooks/Global/useTheme";
+import HeroCard from "../Global/HeroCard";
 
 const WAVEFORM_HEIGHTS = [12, 28, 48, 22, 38, 14];
 
 const VoiceCard = () => {
-  const { colors } = useTheme();
+  const styles = useStyles();
   return (
-    <FadeIn>
-      <Gradient name="hero" style={styles.card}>
-        <View style={styles.text}>
-          <AppText variant="cardTitle" color="onFill">
-            Already on the move?
-          </AppText>
-          <AppText variant="caption" color="onFill">
-            Ask for a fair spot, or for one that’s on your way somewhere else.
-          </AppText>
-        </View>
-        <View aria-hidden style={styles.waveform}>
-          {WAVEFORM_HEIGHTS.map((height) => (
-            <View key={height} style={[styles.bar, { height, backgroundColor: colors.onFill }]} />
-          ))}
-        </View>
-      </Gradient>
-    </FadeIn>
+    <HeroCard
+      title="Already on the move?"
+      message="Ask for a fair spot, or for one that’s on your way somewhere else."
+    >
+      <View style={styles.waveform}>
+        {WAVEFORM_HEIGHTS.map((height) => (
+          <View key={height} style={[styles.bar, { height }]} />
+        ))}
+      </View>
+    </HeroCard>
   );
 };
 
-const styles = StyleSheet.create({
-  card: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACING.lg,
-    padding: 18,
-    borderRadius: RADII.card,
-  },
-  text: { flex: 1, gap: 6 },
+const useStyles = createThemedStyles(({ colors }) => ({
   waveform: { flexDirection: "row", alignItems: "center", gap: 5 },
-  bar: { width: 5, borderRadius: RADII.pill },
-});
+  bar: { width: 5, borderRadius: RADII.pill, backgroundColor: colors.onFill },
+}));
 
 export default VoiceCard;
