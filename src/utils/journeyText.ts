@@ -15,11 +15,16 @@ import { formatTimeWithDay } from "./timeText";
 import { getLeaveTimeMs } from "./trips";
 
 const NO_BREAK_SPACE = "\u00A0";
-const RANK_LABELS = ["Fairest", "2nd fairest", "3rd fairest", "4th fairest", "5th fairest"];
+const RANK_PREFIXES = ["", "2nd ", "3rd ", "4th ", "5th "];
 
-/** "Fairest of 30 spots" or "2nd fairest of 30 spots" */
-export function describeRank({ rank }: MeetingResult, checkedCount: number): string {
-  return `${RANK_LABELS[rank - 1] ?? "One"} of ${formatCount(checkedCount, "spot")}`;
+function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** "Fairest of 30 spots", "2nd fairest of 30 spots" or, en route, "Best of 30 spots" */
+export function describeRank({ rank, enRoute }: MeetingResult, checkedCount: number): string {
+  const title = `${RANK_PREFIXES[rank - 1] ?? ""}${enRoute ? "best" : "fairest"}`;
+  return `${capitalizeText(title)} of ${formatCount(checkedCount, "spot")}`;
 }
 
 /** "Leave at 09:41" or "Leave by 17:38 tomorrow" */
@@ -40,7 +45,7 @@ export function describeTransfer({ steps, isChange }: TransferSegment): string {
   const text = steps
     .map(({ kind, minutes }) => `${kind} ${formatMinutes(minutes)}`.replaceAll(" ", NO_BREAK_SPACE))
     .join(", ");
-  return isChange ? `Change: ${text}` : text.charAt(0).toUpperCase() + text.slice(1);
+  return isChange ? `Change: ${text}` : capitalizeText(text);
 }
 
 /** "14 min · 3 stops" */
@@ -49,9 +54,9 @@ export function describeLegLength({ minutes, stops }: Leg): string {
   return [formatMinutes(minutes), stopCount].filter(Boolean).join(" · ");
 }
 
-/** "Tube, Central, towards Epping", for screen readers */
+/** "Tube, Central, to Epping", for screen readers */
 export function describeService({ mode, lineName, towards }: Leg): string {
-  const names = new Set([getLegMode(mode).label, lineName, towards && `towards ${towards}`]);
+  const names = new Set([getLegMode(mode).label, lineName, towards && `to ${towards}`]);
   return [...names].filter(Boolean).join(", ");
 }
 

@@ -21,7 +21,7 @@ const ActionBar = ({ onOpenDirections, onShare }: ActionBarProps) => {
       <ContentColumn style={styles.row}>
         <Button
           label="Open directions"
-          icon="navigate"
+          icon={isCompact ? undefined : "navigate"}
           onPress={onOpenDirections}
           style={styles.mainButton}
         />

@@ -33,7 +33,7 @@ const DirectionsSheet = ({ plan, trips, onClose }: DirectionsSheetProps) => {
               title={selectedApp.name}
               subtitle={
                 plan.time !== null && !selectedApp.supportsArrivalTime
-                  ? "Opens leaving now, so set the time there"
+                  ? "Set your time in the app"
                   : undefined
               }
               leading={<IconCircle icon={selectedApp.icon} size={40} />}

@@ -5,7 +5,7 @@ import Touchable from "../Global/Touchable";
 import Note from "./Note";
 
 /** TfL's texts run to several hundred characters. */
-const COLLAPSED_LINE_COUNT = 3;
+const COLLAPSED_LINE_COUNT = 2;
 
 interface DisruptionNoteProps {
   texts: string[];
@@ -18,7 +18,6 @@ const DisruptionNote = ({ texts }: DisruptionNoteProps) => {
     <Touchable
       aria-label={`Disruption: ${texts.join(" ")}`}
       aria-expanded={isExpanded}
-      hitSlop={5}
       onPress={() => setIsExpanded(!isExpanded)}
     >
       <Note
@@ -27,13 +26,18 @@ const DisruptionNote = ({ texts }: DisruptionNoteProps) => {
         trailing={
           <Icon name={isExpanded ? "chevron-up" : "chevron-down"} size={17} color="warning" />
         }
+        detail={
+          <AppText
+            variant="caption"
+            color="warning"
+            numberOfLines={isExpanded ? undefined : COLLAPSED_LINE_COUNT}
+          >
+            {texts.join(isExpanded ? "\n\n" : " ")}
+          </AppText>
+        }
       >
-        <AppText
-          variant="caption"
-          color="warning"
-          numberOfLines={isExpanded ? undefined : COLLAPSED_LINE_COUNT}
-        >
-          {texts.join(isExpanded ? "\n\n" : " ")}
+        <AppText variant="captionStrong" color="warning">
+          Disruption
         </AppText>
       </Note>
     </Touchable>

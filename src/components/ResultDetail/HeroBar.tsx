@@ -10,7 +10,11 @@ import ContentColumn from "../Global/ContentColumn";
 import HeroGradient from "./HeroGradient";
 
 /** A longer name takes the smaller type, which keeps most names on one line. */
-const MAX_LARGE_TITLE_LENGTH = 18;
+const MAX_SHORT_TITLE_LENGTH = 18;
+const TITLE_VARIANTS = {
+  regular: ["title", "heading"],
+  compact: ["heading", "cardTitle"],
+} as const;
 
 interface HeroBarProps {
   overline: string;
@@ -22,7 +26,7 @@ const HeroBar = ({ overline, title }: HeroBarProps) => {
   const { top } = useSafeAreaInsets();
   const { isCompact } = useLayout();
   const isFocused = useIsFocused();
-  const isTitleLarge = !isCompact && title.length <= MAX_LARGE_TITLE_LENGTH;
+  const [shortVariant, longVariant] = TITLE_VARIANTS[isCompact ? "compact" : "regular"];
   return (
     <HeroGradient style={{ paddingTop: top }}>
       {isFocused && <StatusBar style="light" />}
@@ -40,9 +44,10 @@ const HeroBar = ({ overline, title }: HeroBarProps) => {
           </AppText>
           <AppText
             role="heading"
-            variant={isTitleLarge ? "title" : "heading"}
+            variant={title.length <= MAX_SHORT_TITLE_LENGTH ? shortVariant : longVariant}
             color="onFill"
             numberOfLines={2}
+            maxFontSizeMultiplier={1.4}
           >
             {title}
           </AppText>

@@ -19,6 +19,8 @@ import HeroGradient from "./HeroGradient";
 
 /** At the default text size. With larger text, the tiles wrap. */
 const MIN_TILE_WIDTH = 76;
+/** Larger text would fill half of the screen. */
+const MAX_FONT_SCALE = 1.4;
 
 interface HeroFiguresProps {
   result: MeetingResult;
@@ -62,12 +64,20 @@ const HeroFigures = ({ result, meetingTimeMs }: HeroFiguresProps) => {
               <View
                 key={label}
                 accessible
-                style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
+                style={[
+                  styles.tile,
+                  { flexBasis: MIN_TILE_WIDTH * Math.min(fontScale, MAX_FONT_SCALE) },
+                ]}
               >
-                <AppText variant={isCompact ? "label" : "cardTitle"} color="onFill" isTabular>
+                <AppText
+                  variant={isCompact ? "label" : "cardTitle"}
+                  color="onFill"
+                  maxFontSizeMultiplier={MAX_FONT_SCALE}
+                  isTabular
+                >
                   {value}
                 </AppText>
-                <AppText variant="caption" color="onFill">
+                <AppText variant="caption" color="onFill" maxFontSizeMultiplier={MAX_FONT_SCALE}>
                   {label}
                 </AppText>
               </View>
@@ -76,7 +86,12 @@ const HeroFigures = ({ result, meetingTimeMs }: HeroFiguresProps) => {
           {timeNote !== "" && (
             <View style={styles.note}>
               <Icon name="calendar-outline" size={16} color="onFill" />
-              <AppText variant="captionStrong" color="onFill" style={styles.noteText}>
+              <AppText
+                variant="captionStrong"
+                color="onFill"
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+                style={styles.noteText}
+              >
                 {timeNote}
               </AppText>
             </View>

@@ -9,30 +9,34 @@ interface NoteProps {
   icon: IconName;
   children: ReactNode;
   trailing?: ReactNode;
+  /** Content below the icon's row, at the panel's full width. */
+  detail?: ReactNode;
 }
 
 /** A tinted panel inside a card. Unlike `Banner`, it is not announced when it appears. */
-const Note = ({ tone, icon, children, trailing }: NoteProps) => {
+const Note = ({ tone, icon, children, trailing, detail }: NoteProps) => {
   const { colors } = useTheme();
   const { foreground, background } = TONES[tone];
   return (
     <View style={[styles.note, { backgroundColor: colors[background] }]}>
-      <Icon name={icon} size={17} color={foreground} />
-      <View style={styles.content}>{children}</View>
-      {trailing}
+      <View style={styles.row}>
+        <Icon name={icon} size={17} color={foreground} />
+        <View style={styles.content}>{children}</View>
+        {trailing}
+      </View>
+      {detail}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
   note: {
-    flexDirection: "row",
-    alignItems: "flex-start",
-    gap: 6,
+    gap: 2,
     paddingHorizontal: 10,
     paddingVertical: SPACING.sm,
     borderRadius: RADII.control,
   },
+  row: { flexDirection: "row", alignItems: "flex-start", gap: 6 },
   content: { flex: 1 },
 });
 

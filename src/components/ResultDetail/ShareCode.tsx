@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
   text: { textAlign: "center" },
   // The padding is the code's quiet zone.
   code: {
-    marginVertical: SPACING.xs,
+    marginVertical: SPACING.sm,
     padding: SPACING.lg,
     borderRadius: RADII.control,
     backgroundColor: CODE_COLORS.surface,

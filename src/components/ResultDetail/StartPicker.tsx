@@ -1,13 +1,10 @@
-import type { Plan } from "@evenway/core";
+import { hasAccessNeeds, type Plan } from "@evenway/core";
 import type { NavigationApp } from "../../constants/navigationApps";
-import { TRAVEL_MODES } from "../../constants/travelModes";
+import { useAnnouncement } from "../../hooks/Global/useAnnouncement";
 import { useOpenDirections } from "../../hooks/ResultDetail/useOpenDirections";
-import { listAccessLabels } from "../../utils/people";
-import { joinNames } from "../../utils/planText";
 import type { Trip } from "../../utils/trips";
 import AppText from "../Global/AppText";
 import Avatar from "../Global/Avatar";
-import Banner from "../Global/Banner";
 import Icon from "../Global/Icon";
 import ListRow from "../Global/ListRow";
 import RowGroup from "../Global/RowGroup";
@@ -25,51 +22,43 @@ function findUnavailableReason({ route, person }: Trip, app: NavigationApp): str
   return null;
 }
 
-/** No link can carry access needs, so the person has to set them again. */
-function describeAccessReminder({ person }: Trip, app: NavigationApp): string | null {
-  const labels = listAccessLabels(person).map((label) => label.toLowerCase());
-  return labels.length > 0 ? `Set ${joinNames(labels)} in ${app.name}` : null;
-}
-
 const StartPicker = ({ app, plan, trips, onOpen }: StartPickerProps) => {
-  const { openDirections, hasFailed } = useOpenDirections(app, plan, onOpen);
+  const { openDirections, failedTripId } = useOpenDirections(app, plan, onOpen);
+  const failureMessage = `Couldn’t open ${app.name}. Try another app.`;
+  useAnnouncement(failedTripId === null ? null : failureMessage);
 
   const renderRow = (trip: Trip) => {
     const { id, title, person, personIndex, origin } = trip;
     const unavailableReason = findUnavailableReason(trip, app);
-    const reminder = unavailableReason ? null : describeAccessReminder(trip, app);
+    const isAvailable = unavailableReason === null;
     const subtitle = unavailableReason ?? `From ${origin.name}`;
-    const mode = TRAVEL_MODES[person.mode];
+    // No link can carry access needs.
+    const reminder = isAvailable && hasAccessNeeds(person) && `Set access needs in ${app.name}`;
+    const hasFailed = id === failedTripId;
+    const notice = hasFailed ? failureMessage : reminder;
     return (
       <ListRow
         key={id}
         title={title}
-        titleColor={unavailableReason ? "secondaryText" : "text"}
+        titleColor={isAvailable ? "text" : "secondaryText"}
         subtitle={subtitle}
         leading={<Avatar label={person.label} personIndex={personIndex} />}
-        trailing={!unavailableReason && <Icon name="open-outline" color="primaryText" />}
-        isDisabled={unavailableReason !== null}
-        accessibilityLabel={[title, subtitle, mode.label, reminder].filter(Boolean).join(", ")}
+        trailing={isAvailable && <Icon name="open-outline" color="primaryText" />}
+        isDisabled={!isAvailable}
+        accessibilityLabel={[title, subtitle, notice].filter(Boolean).join(", ")}
         accessibilityHint={`Opens ${app.name}`}
         onPress={() => openDirections(trip)}
       >
-        {reminder && (
-          <AppText variant="captionStrong" color="warning">
-            {reminder}
+        {notice && (
+          <AppText variant="captionStrong" color={hasFailed ? "danger" : "warning"}>
+            {notice}
           </AppText>
         )}
       </ListRow>
     );
   };
 
-  return (
-    <>
-      {hasFailed && (
-        <Banner tone="danger" message={`Couldn’t open ${app.name}. Try another app.`} />
-      )}
-      <RowGroup>{trips.map(renderRow)}</RowGroup>
-    </>
-  );
+  return <RowGroup>{trips.map(renderRow)}</RowGroup>;
 };
 
 export default StartPicker;

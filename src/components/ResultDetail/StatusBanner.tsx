@@ -13,7 +13,7 @@ const StatusBanner = ({ trips }: StatusBannerProps) => {
   const isOnline = useIsOnline();
   const nowMs = useNow(MINUTE_MS);
   if (nowMs > getLastArrivalMs(trips.map(({ route }) => route))) {
-    return <Banner icon="time" message="These times have passed. Search again for new ones." />;
+    return <Banner icon="time" message="These times have passed – search again" />;
   }
   return isOnline ? null : (
     <Banner icon="cloud-offline" message="No connection – showing saved journeys" />

@@ -42,7 +42,11 @@ const TimelineStop = ({ row, day, children }: TimelineStopProps) => {
           <AppText variant="bodyStrong" style={styles.name}>
             {row.name}
           </AppText>
-          {day && <Badge label={day} tone="neutral" />}
+          {day && (
+            <View style={styles.day}>
+              <Badge label={day} tone="neutral" />
+            </View>
+          )}
         </View>
         {children}
       </View>
@@ -55,7 +59,15 @@ const styles = StyleSheet.create({
   time: { lineHeight: TYPOGRAPHY.bodyStrong.lineHeight },
   content: { flex: 1, gap: 6 },
   spaced: { paddingBottom: SPACING.md },
-  heading: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: SPACING.sm },
+  heading: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: SPACING.sm,
+    rowGap: SPACING.xs,
+  },
+  // The badge is taller than the name, and must not move it off the node.
+  day: { marginVertical: -2 },
   name: { maxWidth: "100%" },
 });
 

@@ -1,5 +1,5 @@
 import { hasAccessNeeds, MINUTE_MS, type Timing } from "@evenway/core";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { SPACING } from "../../constants/theme";
 import { useLayout } from "../../hooks/Global/useLayout";
 import { useNow } from "../../hooks/Global/useNow";
@@ -11,6 +11,9 @@ import Card from "../Global/Card";
 import AccessStatus from "./AccessStatus";
 import Timeline from "./Timeline";
 
+/** At the default text size. With less room than this, the minutes move below the title. */
+const MIN_TITLE_WIDTH = 110;
+
 interface TripCardProps {
   trip: Trip;
   timing: Timing;
@@ -18,6 +21,7 @@ interface TripCardProps {
 
 const TripCard = ({ trip, timing }: TripCardProps) => {
   const { isCompact } = useLayout();
+  const { fontScale } = useWindowDimensions();
   const nowMs = useNow(MINUTE_MS);
   const { title, person, personIndex, route } = trip;
   const hasLegs = route.legs.length > 0;
@@ -27,7 +31,11 @@ const TripCard = ({ trip, timing }: TripCardProps) => {
         <Avatar label={person.label} personIndex={personIndex} />
         <View style={styles.summary}>
           <View style={styles.titleRow}>
-            <AppText role="heading" variant="cardTitle" style={styles.title}>
+            <AppText
+              role="heading"
+              variant="cardTitle"
+              style={[styles.title, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}
+            >
               {title}
             </AppText>
             <AppText variant="heading" isTabular>
@@ -60,8 +68,13 @@ const styles = StyleSheet.create({
   compactCard: { paddingHorizontal: SPACING.md },
   header: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
   summary: { flex: 1 },
-  titleRow: { flexDirection: "row", alignItems: "baseline", gap: SPACING.sm },
-  title: { flex: 1, minWidth: 0 },
+  titleRow: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "baseline",
+    columnGap: SPACING.sm,
+  },
+  title: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
 });
 
 export default TripCard;

@@ -6,7 +6,8 @@ import type { Trip } from "../../utils/trips";
 
 interface OpenDirections {
   openDirections: (trip: Trip) => void;
-  hasFailed: boolean;
+  /** The trip whose link failed to open, if the last one did. */
+  failedTripId: string | null;
 }
 
 /** The arrival time to ask for, or null if the plan is for now or its time has passed. */
@@ -22,20 +23,20 @@ export function useOpenDirections(
   onOpen: () => void,
 ): OpenDirections {
   const { links, playHaptic } = useServices();
-  const { mutate, isError } = useMutation({
-    mutationFn: (url: string) => links.openUrl(url),
+  const { mutate, isError, variables } = useMutation({
+    mutationFn: (trip: Trip) => {
+      const { origin, destination, person } = trip;
+      const arrivalMs = findArrivalMs(plan, trip);
+      return links.openUrl(app.createLink({ origin, destination, mode: person.mode, arrivalMs }));
+    },
     networkMode: "always",
     gcTime: 0,
   });
 
   const openDirections = (trip: Trip) => {
-    const { origin, destination, person } = trip;
-    const arrivalMs = findArrivalMs(plan, trip);
     playHaptic("impact");
-    mutate(app.createLink({ origin, destination, mode: person.mode, arrivalMs }), {
-      onSuccess: () => onOpen(),
-    });
+    mutate(trip, { onSuccess: () => onOpen() });
   };
 
-  return { openDirections, hasFailed: isError };
+  return { openDirections, failedTripId: isError ? variables.id : null };
 }

@@ -65,7 +65,7 @@ describe("ResultDetailScreen", () => {
     await openStoredResult();
     expect(screen.queryByText("Pimlico")).toBeNull();
 
-    await pressButton("Tube, Victoria, towards Walthamstow Central, 12 min · 5 stops");
+    await pressButton("Tube, Victoria, to Walthamstow Central, 12 min · 5 stops");
 
     expect(screen.getByText("Pimlico")).toBeOnTheScreen();
   });
