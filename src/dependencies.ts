@@ -41,6 +41,7 @@ export interface MapMarker {
   appearanceKey: string;
   view: ReactElement;
   zIndex: number;
+  /** Labelled markers are moved apart when they overlap; the others keep their position. */
   accessibilityLabel?: string;
   onPress?: () => void;
 }
@@ -48,7 +49,7 @@ export interface MapMarker {
 export interface MapProps {
   markers: MapMarker[];
   area: SearchArea | null;
-  /** The camera keeps these points in view, inside `padding`. */
+  /** The camera keeps these points in view, inside `padding`. It moves when either changes identity. */
   fittedPoints: Coordinates[];
   padding: { top: number; right: number; bottom: number; left: number };
 }

@@ -89,6 +89,7 @@ export const SHADOWS = {
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const RADII = { badge: 6, control: 12, card: 16, sheet: 24, pill: 999 };
 export const MIN_TOUCH_SIZE = 44;
+export const MAX_FONT_SCALE = 2;
 export const MAX_CONTENT_WIDTH = 600;
 
 export const FONT_FAMILIES = {

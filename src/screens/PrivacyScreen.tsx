@@ -2,7 +2,7 @@ import Header from "../components/Global/Header";
 import RowGroup from "../components/Global/RowGroup";
 import Screen from "../components/Global/Screen";
 import Section from "../components/Global/Section";
-import NoticeRow from "../components/Privacy/NoticeRow";
+import NoticeRow from "../components/Global/NoticeRow";
 import { PRIVACY_NOTICE } from "../constants/privacyNotice";
 
 const PrivacyScreen = () => (

@@ -1,8 +1,8 @@
 import { createStore } from "zustand";
 
-export interface Toast {
+interface Toast {
   message: string;
-  action?: { label: string; onPress: () => void };
+  onUndo?: () => void;
 }
 
 interface ToastState {

@@ -1,8 +1,12 @@
 import { StyleSheet, Text, type TextProps } from "react-native";
-import { TYPOGRAPHY, type ColorName, type TextVariant } from "../../constants/theme";
+import {
+  MAX_FONT_SCALE,
+  TYPOGRAPHY,
+  type ColorName,
+  type TextVariant,
+} from "../../constants/theme";
 import { useTheme } from "../../hooks/Global/useTheme";
 
-const MAX_FONT_SCALE = 2;
 /** Titles are large already, and must leave room for content. */
 const MAX_TITLE_FONT_SCALE = 1.4;
 

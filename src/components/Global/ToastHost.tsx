@@ -12,11 +12,12 @@ import FadeIn from "./FadeIn";
 import TextButton from "./TextButton";
 
 const TOAST_DURATION_MS = 6000;
+/** Clears the tab bar and the main button above it. */
+const BOTTOM_OFFSET = 144;
 
-/** Shows the current toast over the header, where it covers neither the main button nor the tabs. */
 const ToastHost = () => {
   const styles = useStyles();
-  const { top } = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
   const { toast, hideToast } = useStore(useServices().toastStore);
   useAnnouncement(toast?.message ?? null);
 
@@ -27,20 +28,20 @@ const ToastHost = () => {
   }, [toast, hideToast]);
 
   if (!toast) return null;
-  const { message, action } = toast;
-  const handleAction = () => {
+  const { message, onUndo } = toast;
+  const handleUndo = () => {
     hideToast();
-    action?.onPress();
+    onUndo?.();
   };
 
   return (
-    <View style={[styles.overlay, { top: top + SPACING.sm }]}>
+    <View style={[styles.overlay, { bottom: bottom + BOTTOM_OFFSET }]}>
       <ContentColumn>
         <FadeIn key={message} style={styles.toast}>
           <AppText variant="bodyStrong" color="surface" style={styles.message}>
             {message}
           </AppText>
-          {action && <TextButton label={action.label} color="primaryTint" onPress={handleAction} />}
+          {onUndo && <TextButton label="Undo" color="primaryTint" onPress={handleUndo} />}
         </FadeIn>
       </ContentColumn>
     </View>

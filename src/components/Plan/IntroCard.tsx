@@ -1,57 +1,29 @@
-import { StyleSheet, View } from "react-native";
 import Svg, { Circle, G, Path } from "react-native-svg";
-import { RADII, SPACING } from "../../constants/theme";
 import { useLayout } from "../../hooks/Global/useLayout";
 import { useTheme } from "../../hooks/Global/useTheme";
-import AppText from "../Global/AppText";
-import FadeIn from "../Global/FadeIn";
-import Gradient from "../Global/Gradient";
+import HeroCard from "../Global/HeroCard";
 
 const IntroCard = () => {
   const { colors } = useTheme();
   const size = useLayout().isCompact ? 68 : 96;
   return (
-    <FadeIn>
-      <Gradient name="hero" style={styles.card}>
-        <View style={styles.text}>
-          <AppText variant="cardTitle" color="onFill">
-            The middle of the map is rarely fair
-          </AppText>
-          <AppText variant="caption" color="onFill">
-            Add where everyone starts and we’ll compare the real journeys.
-          </AppText>
-        </View>
-        <View aria-hidden>
-          <Svg width={size} height={size} viewBox="0 0 96 96">
-            <G fill="none" stroke={colors.onFill} strokeLinejoin="round">
-              <Path
-                d="M8 14H22L40 35M88 10V22L60 39M34 86V66L41 56"
-                strokeWidth={4}
-                opacity={0.8}
-              />
-              <Circle cx={49} cy={45} r={11.5} strokeWidth={6} />
-            </G>
-            <G fill={colors.onFill}>
-              <Circle cx={8} cy={14} r={6} />
-              <Circle cx={88} cy={10} r={6} />
-              <Circle cx={34} cy={86} r={6} />
-            </G>
-          </Svg>
-        </View>
-      </Gradient>
-    </FadeIn>
+    <HeroCard
+      title="The middle of the map is rarely fair"
+      message="Add where everyone starts and we’ll compare the real journeys."
+    >
+      <Svg width={size} height={size} viewBox="0 0 96 96">
+        <G fill="none" stroke={colors.onFill} strokeLinejoin="round">
+          <Path d="M8 14H22L40 35M88 10V22L60 39M34 86V66L41 56" strokeWidth={4} opacity={0.8} />
+          <Circle cx={49} cy={45} r={11.5} strokeWidth={6} />
+        </G>
+        <G fill={colors.onFill}>
+          <Circle cx={8} cy={14} r={6} />
+          <Circle cx={88} cy={10} r={6} />
+          <Circle cx={34} cy={86} r={6} />
+        </G>
+      </Svg>
+    </HeroCard>
   );
 };
-
-const styles = StyleSheet.create({
-  card: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACING.lg,
-    padding: 18,
-    borderRadius: RADII.card,
-  },
-  text: { flex: 1, gap: 6 },
-});
 
 export default IntroCard;

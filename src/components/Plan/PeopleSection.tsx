@@ -26,9 +26,7 @@ const PeopleSection = () => {
   const addColor = isFull ? "secondaryText" : "primaryText";
 
   const offerUndo = (message: string) =>
-    toastStore
-      .getState()
-      .showToast({ message, action: { label: "Undo", onPress: () => loadDraft(draft) } });
+    toastStore.getState().showToast({ message, onUndo: () => loadDraft(draft) });
 
   const handleAdd = () => {
     const person = addPerson(defaultMode);

@@ -2,7 +2,7 @@ import { hasAccessNeeds, type Plan } from "@evenway/core";
 import { ACCESS_UNCONFIRMED_LABEL } from "../../utils/resultText";
 import RowGroup from "../Global/RowGroup";
 import Sheet from "../Global/Sheet";
-import NoticeRow from "../Privacy/NoticeRow";
+import NoticeRow from "../Global/NoticeRow";
 
 const GROUP_TOPICS = [
   {

@@ -1,5 +1,5 @@
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { getPersonColor, SPACING } from "../../constants/theme";
+import { MAX_FONT_SCALE, getPersonColor, SPACING } from "../../constants/theme";
 import type { PersonTime } from "../../utils/resultCardText";
 import { formatMinutes } from "../../utils/resultText";
 import AppText from "../Global/AppText";
@@ -11,8 +11,6 @@ const WIDE_CHARACTER_WIDTH = 9;
 const MAX_INLINE_LABEL_WIDTH = 76;
 const MINUTES_WIDTH = 54;
 const LEAVE_BY_WIDTH = 96;
-/** `AppText` grows no further, whatever the system setting. */
-const MAX_TEXT_SCALE = 2;
 
 interface PersonBarsProps {
   personTimes: PersonTime[];
@@ -22,7 +20,7 @@ interface PersonBarsProps {
 
 /** A bar per person: beside a short name, or below a long name and beside any "Leave by" time. */
 const PersonBars = ({ personTimes, scaleMinutes }: PersonBarsProps) => {
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_TEXT_SCALE);
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const labelLength = Math.max(...personTimes.map(({ label }) => label.length));
   const labelWidth = (labelLength * WIDE_CHARACTER_WIDTH + SPACING.xs) * fontScale;
   const isInline =

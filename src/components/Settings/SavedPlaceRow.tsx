@@ -34,7 +34,7 @@ const SavedPlaceRow = ({ id }: SavedPlaceRowProps) => {
     clearPlace(id);
     toastStore.getState().showToast({
       message: `${label} cleared`,
-      action: { label: "Undo", onPress: () => savePlace(id, convertSavedPlace(place)) },
+      onUndo: () => savePlace(id, convertSavedPlace(place)),
     });
   };
 

@@ -36,8 +36,8 @@ export function useLinkStep(link: SearchLink, fields: LinkField[]): LinkStep {
     const { draft: previousDraft, loadDraft } = planStore.getState();
     loadDraft(draft ?? previousDraft, notice);
     if (!draft || !hasUserInput(previousDraft)) return;
-    const action = { label: "Undo", onPress: () => loadDraft(previousDraft) };
-    toastStore.getState().showToast({ message: "The link replaced your plan", action });
+    const onUndo = () => loadDraft(previousDraft);
+    toastStore.getState().showToast({ message: "The link replaced your plan", onUndo });
   };
 
   const finishLink = useEffectEvent(() => {

@@ -28,8 +28,7 @@ export function useRecentPlans(): RecentPlans {
     if (!plan.onwardDestination) {
       const { draft, loadDraft } = planStore.getState();
       loadDraft({ ...plan, people });
-      const action = { label: "Undo", onPress: () => loadDraft(draft) };
-      showToast({ message: "Plan filled in", action });
+      showToast({ message: "Plan filled in", onUndo: () => loadDraft(draft) });
     } else if (isOnline) {
       // Plan has no field for a destination, so an en-route plan is searched again directly.
       const onwardDestination = refreshSavedPlace(plan.onwardDestination, places);
@@ -41,8 +40,7 @@ export function useRecentPlans(): RecentPlans {
 
   const clearPlans = () => {
     replaceSearches([]);
-    const action = { label: "Undo", onPress: () => replaceSearches(searches) };
-    showToast({ message: "Recent plans cleared", action });
+    showToast({ message: "Recent plans cleared", onUndo: () => replaceSearches(searches) });
   };
 
   return { searches, reusePlan, clearPlans };

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../constants/theme";
-import AppText from "../Global/AppText";
-import type { IconName } from "../Global/Icon";
-import IconCircle from "../Global/IconCircle";
+import AppText from "./AppText";
+import type { IconName } from "./Icon";
+import IconCircle from "./IconCircle";
 
 interface NoticeRowProps {
   icon: IconName;
