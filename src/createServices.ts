@@ -28,7 +28,9 @@ export function createServices(dependencies: AppDependencies) {
   return {
     ...dependencies,
     // The hooks read connectivity from deviceStore, so queries must not pause by themselves.
-    queryClient: new QueryClient({ defaultOptions: { queries: { networkMode: "always" } } }),
+    queryClient: new QueryClient({
+      defaultOptions: { queries: { networkMode: "always" }, mutations: { networkMode: "always" } },
+    }),
     deviceStore: createDeviceStore(),
     linkStore: createLinkStore(),
     planStore: createPlanStore(storage),
@@ -63,7 +65,11 @@ export async function hydrateStores(services: Services): Promise<void> {
 /** Connects the stores to the device and to each other. Returns a function that stops them. */
 export function startServices(services: Services): () => void {
   const { deviceStore, planStore, savedPlacesStore, searchStore, settingsStore } = services;
+  const { withdrawUndo } = services.toastStore.getState();
   const stopFunctions = [
+    // Undo restores a snapshot, which would discard any later change.
+    planStore.subscribe(withdrawUndo),
+    services.recentPlansStore.subscribe(withdrawUndo),
     deviceStore.subscribe(({ isInForeground }, previous) => {
       if (isInForeground !== previous.isInForeground) {
         searchStore.getState().setPaused(!isInForeground);

@@ -1,5 +1,5 @@
 import { CHARING_CROSS, type Coordinates } from "@evenway/core";
-import { useEffect, useRef, useState } from "react";
+import { Fragment, useEffect, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 import MapView, { Circle, Polyline, type LatLng } from "react-native-maps";
 import { getMapColors } from "../constants/mapStyle";
@@ -44,6 +44,13 @@ const NativeMap = ({ markers, area, fittedPoints, padding }: MapProps) => {
     calculateMetersPerPoint(longitudeDelta, regionWidth),
   );
 
+  // On Android, react-native-maps overwrites an overlay when another is inserted before it, which
+  // leaves stale pins. So all overlays are mounted again whenever their set or order changes.
+  const overlayKey = JSON.stringify([
+    area !== null,
+    positionedMarkers.map(({ marker, isDisplaced }) => [marker.id, marker.zIndex, isDisplaced]),
+  ]);
+
   return (
     <MapView
       ref={mapRef}
@@ -62,31 +69,29 @@ const NativeMap = ({ markers, area, fittedPoints, padding }: MapProps) => {
       onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
       onRegionChangeComplete={(region) => setLongitudeDelta(region.longitudeDelta)}
     >
-      {area && (
-        <Circle
-          center={convertCoordinates(area.centroid)}
-          radius={area.radiusMeters}
-          fillColor={colors.areaFill}
-          strokeColor={colors.areaOutline}
-        />
-      )}
-      {positionedMarkers
-        .filter(({ isDisplaced }) => isDisplaced)
-        .map(({ marker, position }) => (
-          <Polyline
-            key={marker.id}
-            coordinates={[marker.coordinates, position].map(convertCoordinates)}
-            strokeColor={colors.leaderLine}
-            strokeWidth={1.5}
+      <Fragment key={overlayKey}>
+        {area && (
+          <Circle
+            center={convertCoordinates(area.centroid)}
+            radius={area.radiusMeters}
+            fillColor={colors.areaFill}
+            strokeColor={colors.areaOutline}
           />
+        )}
+        {positionedMarkers
+          .filter(({ isDisplaced }) => isDisplaced)
+          .map(({ marker, position }) => (
+            <Polyline
+              key={marker.id}
+              coordinates={[marker.coordinates, position].map(convertCoordinates)}
+              strokeColor={colors.leaderLine}
+              strokeWidth={1.5}
+            />
+          ))}
+        {positionedMarkers.map(({ marker, position }) => (
+          <NativeMarker key={marker.id} marker={marker} coordinate={convertCoordinates(position)} />
         ))}
-      {positionedMarkers.map(({ marker, position }) => (
-        <NativeMarker
-          key={`${marker.id}:${marker.appearanceKey}`}
-          marker={marker}
-          coordinate={convertCoordinates(position)}
-        />
-      ))}
+      </Fragment>
     </MapView>
   );
 };

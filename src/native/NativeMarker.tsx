@@ -25,7 +25,11 @@ const NativeMarker = ({ marker, coordinate }: NativeMarkerProps) => {
       accessibilityRole={marker.onPress ? "button" : "image"}
       onPress={marker.onPress}
     >
-      <View collapsable={false} onLayout={() => markerRef.current?.redraw()}>
+      <View
+        key={marker.appearanceKey}
+        collapsable={false}
+        onLayout={() => markerRef.current?.redraw()}
+      >
         {marker.view}
       </View>
     </Marker>

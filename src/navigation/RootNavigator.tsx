@@ -25,6 +25,9 @@ import type { RootStackParamList } from "./types";
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+/** Swipe back starts only at the edge, so that panning the map does not close the screen. */
+const MAP_SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
+
 const RootNavigator = () => {
   const { isDark, colors } = useTheme();
   const isMotionEnabled = useIsMotionEnabled();
@@ -42,8 +45,8 @@ const RootNavigator = () => {
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="PersonEdit" component={PersonEditScreen} />
         <Stack.Screen name="PlaceSearch" component={PlaceSearchScreen} />
-        <Stack.Screen name="Searching" component={SearchingScreen} />
-        <Stack.Screen name="Results" component={ResultsScreen} />
+        <Stack.Screen name="Searching" component={SearchingScreen} options={MAP_SCREEN_OPTIONS} />
+        <Stack.Screen name="Results" component={ResultsScreen} options={MAP_SCREEN_OPTIONS} />
         <Stack.Screen name="ResultDetail" component={ResultDetailScreen} />
         <Stack.Screen name="OpenLink" component={OpenLinkScreen} />
         <Stack.Screen name="Shortcuts" component={ShortcutsScreen} />

@@ -1,11 +1,14 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import AppText from "../components/Global/AppText";
 import ContentColumn from "../components/Global/ContentColumn";
 import Icon from "../components/Global/Icon";
 import Touchable from "../components/Global/Touchable";
 import { RADII, SPACING } from "../constants/theme";
 import { createThemedStyles } from "../hooks/Global/useTheme";
+
+/** VoiceOver has no trait for the "tab" role. */
+const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
 
 const TABS = [
   { name: "Plan", icon: "navigate" },
@@ -23,7 +26,7 @@ const TabBar = ({ state, navigation, insets }: BottomTabBarProps) => {
           return (
             <Touchable
               key={name}
-              role="tab"
+              role={TAB_ROLE}
               aria-label={name}
               aria-selected={isSelected}
               onPress={() => navigation.navigate(name)}

@@ -20,21 +20,29 @@ interface RawResponse {
   text: string;
 }
 
+async function fetchText(url: string, body: unknown, signal: AbortSignal): Promise<RawResponse> {
+  const response = await fetch(url, {
+    method: "POST",
+    headers: { "Content-Type": "application/json" },
+    body: JSON.stringify(body),
+    signal,
+  });
+  const retryAfter = response.headers.get("Retry-After");
+  return { status: response.status, retryAfter, text: await response.text() };
+}
+
 async function postJson(url: string, body: unknown, signal: AbortSignal): Promise<RawResponse> {
   const controller = new AbortController();
+  // On Android, `response.text()` does not reject when its request is aborted.
+  const abortRejection = new Promise<never>((_resolve, reject) => {
+    controller.signal.addEventListener("abort", () => reject(new Error("The call was aborted")));
+  });
   const abortRequest = () => controller.abort();
   const timeoutId = setTimeout(abortRequest, PROXY_TIMEOUT_MS);
   signal.addEventListener("abort", abortRequest);
   if (signal.aborted) abortRequest();
   try {
-    const response = await fetch(url, {
-      method: "POST",
-      headers: { "Content-Type": "application/json" },
-      body: JSON.stringify(body),
-      signal: controller.signal,
-    });
-    const retryAfter = response.headers.get("Retry-After");
-    return { status: response.status, retryAfter, text: await response.text() };
+    return await Promise.race([abortRejection, fetchText(url, body, controller.signal)]);
   } catch (error) {
     if (signal.aborted) throw error;
     throw controller.signal.aborted

@@ -1,4 +1,4 @@
-import { formatClockTime, formatDate, isOutsideLondonZone } from "../utils/timeText";
+import { formatClockTime, formatDate, getZoneSuffix } from "../utils/timeText";
 import {
   createGooglePlaceLink,
   createOpenDirectionsLink,
@@ -14,8 +14,7 @@ export interface Meeting {
 
 /** "Fri 15 Jan, 19:00". It has no relative day, because the message can be read later. */
 export function formatMeetingTime(timeMs: number): string {
-  const zoneLabel = isOutsideLondonZone(timeMs) ? " (London time)" : "";
-  return `${formatDate(timeMs)}, ${formatClockTime(timeMs)}${zoneLabel}`;
+  return `${formatDate(timeMs)}, ${formatClockTime(timeMs)}${getZoneSuffix(timeMs)}`;
 }
 
 function createMessage({ point, timeMs }: Meeting, linkLines: string[]): string {

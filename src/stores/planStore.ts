@@ -5,7 +5,7 @@ import {
   MAX_PERSON_COUNT,
   MIN_PERSON_COUNT,
   planSchema,
-  refreshSavedPlace,
+  refreshSavedPlaces,
   type Person,
   type Plan,
   type SavedPlaces,
@@ -100,11 +100,7 @@ export function createPlanStore(storage: KeyValueStorage) {
           applyDefaultMode: (mode) =>
             updateDraft(mapPeople(({ place }) => (place ? {} : { mode }))),
           applySavedPlaces: (savedPlaces) =>
-            set({
-              draft: mapPeople(({ place }) => ({
-                place: place && refreshSavedPlace(place, savedPlaces),
-              })),
-            }),
+            set({ draft: refreshSavedPlaces(get().draft, savedPlaces) }),
           setTiming: (timing) =>
             updateDraft({
               timing,

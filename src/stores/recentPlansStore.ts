@@ -25,7 +25,12 @@ function getPlaceKey(place: Place | null | undefined): string {
 }
 
 /** Equal for two plans with the same input. */
-function getPlanKey({ people, timing, time, onwardDestination }: Plan): string {
+export function getPlanKey({
+  people,
+  timing,
+  time,
+  onwardDestination,
+}: Omit<Plan, "id" | "createdAt">): string {
   const peopleKeys = people.map(({ label, place, mode, stepFree, noStairs, noEscalators }) => [
     label,
     getPlaceKey(place),

@@ -9,6 +9,8 @@ interface ToastState {
   toast: Toast | null;
   showToast: (toast: Toast) => void;
   hideToast: () => void;
+  /** Hides the toast if it offers Undo. */
+  withdrawUndo: () => void;
 }
 
 export function createToastStore() {
@@ -16,5 +18,6 @@ export function createToastStore() {
     toast: null,
     showToast: (toast) => set({ toast }),
     hideToast: () => set({ toast: null }),
+    withdrawUndo: () => set((state) => (state.toast?.onUndo ? { toast: null } : state)),
   }));
 }

@@ -39,7 +39,7 @@ export function isAccessConfirmed({ routes, enRoute }: MeetingResult): boolean {
   return allRoutes.every((route) => route.isAccessConfirmed);
 }
 
-/** "21–23 min each · 66 total", or "Then 12 min to your destination" for an en-route result */
+/** "21–23 min each · 66 total", or "Then 12 min onward" for an en-route result */
 export function summarizeTimes(result: MeetingResult): string {
   if (!result.enRoute) return `${formatMinuteRange(result)} · ${result.totalMinutes} total`;
   const { minutes } = result.enRoute.onwardRoute;

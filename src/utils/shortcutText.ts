@@ -19,6 +19,9 @@ export const LINK_FAULT_MESSAGES: Record<LinkFault, string> = {
   invalidTime: "The time in that link wasn’t understood. Check when you’re meeting.",
 };
 
+export const EN_ROUTE_OFFLINE_MESSAGE =
+  "You were offline. Run the shortcut again to meet on your way.";
+
 /** The text that Place Search starts with. */
 export function getSearchText(reference: PlaceReference): string {
   return reference.kind === "text" ? reference.text.slice(0, MAX_QUERY_LENGTH) : "";

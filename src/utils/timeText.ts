@@ -52,8 +52,12 @@ export function formatTimeWithDay(timeMs: number, nowMs: number): string {
 }
 
 /** True if the device's clock differs from London's at `timeMs`. */
-export function isOutsideLondonZone(timeMs: number): boolean {
+function isOutsideLondonZone(timeMs: number): boolean {
   return new Date(timeMs).getTimezoneOffset() * MINUTE_MS + getLondonOffsetMs(timeMs) !== 0;
+}
+
+export function getZoneSuffix(timeMs: number): string {
+  return isOutsideLondonZone(timeMs) ? " (London time)" : "";
 }
 
 /** Explains a clock time that could be misread: in the repeated autumn hour, or in another zone. */
@@ -69,6 +73,5 @@ export function describeClockZone(timeMs: number): string | undefined {
 export function describeTiming(plan: Pick<Plan, "timing" | "time">, nowMs: number): string {
   if (plan.time === null) return "Leaving now";
   const timeMs = Date.parse(plan.time);
-  const zoneLabel = isOutsideLondonZone(timeMs) ? " (London time)" : "";
-  return `${TIMING_LABELS[plan.timing]} ${formatTimeWithDay(timeMs, nowMs)}${zoneLabel}`;
+  return `${TIMING_LABELS[plan.timing]} ${formatTimeWithDay(timeMs, nowMs)}${getZoneSuffix(timeMs)}`;
 }

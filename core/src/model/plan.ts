@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { placeSchema } from "./place";
+import { placeSchema, refreshSavedPlace, type SavedPlaces } from "./place";
 
 export const MIN_PERSON_COUNT = 2;
 export const MAX_PERSON_COUNT = 5;
@@ -50,4 +50,20 @@ export type Plan = z.infer<typeof planSchema>;
 export function hasAccessNeeds(traveller: AccessFlags & { mode: TravelMode }): boolean {
   const { mode, stepFree, noStairs, noEscalators } = traveller;
   return mode === "transit" && (stepFree || noStairs || noEscalators);
+}
+
+/** Moves each place of `plan` that is Home or Work to where that saved place is now. */
+export function refreshSavedPlaces<Input extends Pick<Plan, "people" | "onwardDestination">>(
+  plan: Input,
+  savedPlaces: SavedPlaces,
+): Input {
+  const { people, onwardDestination } = plan;
+  return {
+    ...plan,
+    people: people.map(({ place, ...person }) => ({
+      ...person,
+      place: place && refreshSavedPlace(place, savedPlaces),
+    })),
+    onwardDestination: onwardDestination && refreshSavedPlace(onwardDestination, savedPlaces),
+  };
 }

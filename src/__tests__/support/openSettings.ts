@@ -20,7 +20,7 @@ export function createStoredHome() {
 /** Renders the app, with the options of `renderApp`, and selects the Settings tab. */
 export async function openSettings(options) {
   const app = await renderApp(options);
-  fireEvent.press(screen.getByRole("tab", { name: "Settings" }));
+  fireEvent.press(screen.getByLabelText("Settings"));
   await advanceTime(0);
   return app;
 }

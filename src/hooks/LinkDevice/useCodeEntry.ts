@@ -15,7 +15,6 @@ export function useCodeEntry() {
       await syncEngine.linkDevice(code);
     },
     // A paused mutation would link the device later, after the user has left the screen.
-    networkMode: "always",
     gcTime: 0,
   });
 

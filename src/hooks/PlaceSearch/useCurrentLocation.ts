@@ -15,7 +15,6 @@ export function useCurrentLocation(): CurrentLocation {
   const { location } = useServices();
   const { mutate, reset, isPending, error } = useMutation<Place, LocationError>({
     mutationFn: () => locateDevice(location),
-    networkMode: "always",
     gcTime: 0,
   });
   return {

@@ -1,4 +1,4 @@
-import { refreshSavedPlace, type CompletedSearch, type Plan } from "@evenway/core";
+import { refreshSavedPlaces, type CompletedSearch, type Plan } from "@evenway/core";
 import { useStore } from "zustand";
 import { useServices } from "../../contexts/ServicesContext";
 import { OFFLINE_SEARCH_MESSAGE } from "../../utils/errorText";
@@ -18,21 +18,15 @@ export function useRecentPlans(): RecentPlans {
   const startSearch = useStartSearch();
   const { showToast } = toastStore.getState();
 
-  const reusePlan = (plan: Plan) => {
-    const { places } = savedPlacesStore.getState();
-    const people = plan.people.map((person) => ({
-      ...person,
-      place: person.place && refreshSavedPlace(person.place, places),
-    }));
-
+  const reusePlan = (storedPlan: Plan) => {
+    const plan = refreshSavedPlaces(storedPlan, savedPlacesStore.getState().places);
     if (!plan.onwardDestination) {
       const { draft, loadDraft } = planStore.getState();
-      loadDraft({ ...plan, people });
+      loadDraft(plan);
       showToast({ message: "Plan filled in", onUndo: () => loadDraft(draft) });
     } else if (isOnline) {
       // Plan has no field for a destination, so an en-route plan is searched again directly.
-      const onwardDestination = refreshSavedPlace(plan.onwardDestination, places);
-      startSearch({ ...plan, people, onwardDestination });
+      startSearch(plan);
     } else {
       showToast({ message: OFFLINE_SEARCH_MESSAGE });
     }

@@ -29,7 +29,6 @@ export function useOpenDirections(
       const arrivalMs = findArrivalMs(plan, trip);
       return links.openUrl(app.createLink({ origin, destination, mode: person.mode, arrivalMs }));
     },
-    networkMode: "always",
     gcTime: 0,
   });
 

@@ -1,4 +1,4 @@
-import type { CompletedSearch } from "@evenway/core";
+import { refreshSavedPlaces, type CompletedSearch } from "@evenway/core";
 import { useNavigation } from "@react-navigation/native";
 import { useServices } from "../../contexts/ServicesContext";
 import type { RootNavigation } from "../../navigation/types";
@@ -11,7 +11,7 @@ import { useIsOnline } from "../Global/useDeviceStatus";
  * memory is resumed, which keeps its routes; any other search starts from the beginning.
  */
 export function useSearchAgain({ plan }: CompletedSearch): () => void {
-  const { searchStore, toastStore } = useServices();
+  const { savedPlacesStore, searchStore, toastStore } = useServices();
   const navigation = useNavigation<RootNavigation>();
   const isOnline = useIsOnline();
 
@@ -22,7 +22,7 @@ export function useSearchAgain({ plan }: CompletedSearch): () => void {
     }
     const { run, retrySearch, startSearch } = searchStore.getState();
     if (run?.planId === plan.id && run.state === "done" && run.failedCount > 0) retrySearch();
-    else startSearch(createPlan(plan));
+    else startSearch(createPlan(refreshSavedPlaces(plan, savedPlacesStore.getState().places)));
     navigation.replace("Searching");
   };
 }

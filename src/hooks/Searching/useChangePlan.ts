@@ -2,12 +2,8 @@ import type { Plan } from "@evenway/core";
 import { useNavigation } from "@react-navigation/native";
 import { useServices } from "../../contexts/ServicesContext";
 import type { RootNavigation } from "../../navigation/types";
-import type { Draft } from "../../stores/planStore";
+import { getPlanKey } from "../../stores/recentPlansStore";
 import { useRecentPlans } from "../Plan/useRecentPlans";
-
-function serializeDraft({ people, timing, time }: Draft): string {
-  return JSON.stringify([people, timing, time]);
-}
 
 /**
  * Returns a function that opens Plan. A plan that is not the draft, such as one from a link, is
@@ -19,7 +15,7 @@ export function useChangePlan(): (plan?: Plan) => void {
   const navigation = useNavigation<RootNavigation>();
   return (plan) => {
     const { draft } = planStore.getState();
-    if (plan && !plan.onwardDestination && serializeDraft(plan) !== serializeDraft(draft)) {
+    if (plan && !plan.onwardDestination && getPlanKey(plan) !== getPlanKey(draft)) {
       reusePlan(plan);
     }
     navigation.popTo("Tabs", { screen: "Plan" });

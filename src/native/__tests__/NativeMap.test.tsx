@@ -43,16 +43,20 @@ const createPin = (id, coordinates) => ({
 function renderMap({ isReduceMotionEnabled = false, markers = [] } = {}) {
   const deviceStore = createDeviceStore();
   deviceStore.setState({ isReduceMotionEnabled });
-  const createElement = (fittedPoints) => (
+  const createElement = (fittedPoints, shownMarkers = markers) => (
     <ServicesContext value={{ deviceStore }}>
-      <NativeMap markers={markers} area={null} fittedPoints={fittedPoints} padding={PADDING} />
+      <NativeMap markers={shownMarkers} area={null} fittedPoints={fittedPoints} padding={PADDING} />
     </ServicesContext>
   );
   render(createElement([BANK]));
   const map = screen.getByTestId("map");
   fireEvent(map, "layout", { nativeEvent: { layout: { width: 390, height: 300 } } });
   fireEvent(map, "mapReady");
-  return { map, fitPoints: (points) => screen.rerender(createElement(points)) };
+  return {
+    map,
+    fitPoints: (points) => screen.rerender(createElement(points)),
+    showMarkers: (nextMarkers) => screen.rerender(createElement([BANK], nextMarkers)),
+  };
 }
 
 const listAnimatedStates = () =>
@@ -101,6 +105,24 @@ describe("NativeMap", () => {
 
     expect(screen.getByTestId("marker").props.tracksViewChanges).toBe(false);
     expect(mockHandle.redraw).toHaveBeenCalledTimes(1);
+  });
+
+  it("mounts every marker again when one is inserted", () => {
+    const { showMarkers } = renderMap({ markers: [createPin("Bank", BANK)] });
+    const marker = screen.getByLabelText("Bank");
+
+    showMarkers([createPin("Brixton", { lat: 51.46, lon: -0.11 }), createPin("Bank", BANK)]);
+
+    expect(screen.getByLabelText("Bank") === marker).toBe(false);
+  });
+
+  it("keeps a marker mounted when only its appearance changes", () => {
+    const { showMarkers } = renderMap({ markers: [createPin("Bank", BANK)] });
+    const marker = screen.getByLabelText("Bank");
+
+    showMarkers([{ ...createPin("Bank", BANK), appearanceKey: "checked" }]);
+
+    expect(screen.getByLabelText("Bank") === marker).toBe(true);
   });
 
   it("passes a press to its marker", () => {

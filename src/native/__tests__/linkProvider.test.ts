@@ -1,7 +1,21 @@
 import * as Linking from "expo-linking";
 import { linkProvider } from "../linkProvider";
 
-jest.mock("expo-linking", () => ({ addEventListener: jest.fn(), openURL: jest.fn() }));
+jest.mock("expo-linking", () => ({
+  addEventListener: jest.fn(),
+  openURL: jest.fn(),
+  getLinkingURL: jest.fn(),
+  clearInitialURL: jest.fn(),
+}));
+
+test("the launch URL is delivered only once", async () => {
+  Linking.getLinkingURL.mockReturnValue("evenway://find");
+  Linking.clearInitialURL.mockImplementation(() => Linking.getLinkingURL.mockReturnValue(null));
+
+  const urls = [await linkProvider.getInitialUrl(), await linkProvider.getInitialUrl()];
+
+  expect(urls).toEqual(["evenway://find", null]);
+});
 
 test("a subscriber receives the URL of each link event", () => {
   const listener = jest.fn();

@@ -5,6 +5,8 @@ jest.mock("expo-location", () => ({
   Accuracy: { High: 4 },
   requestForegroundPermissionsAsync: jest.fn(),
   hasServicesEnabledAsync: jest.fn(),
+  enableNetworkProviderAsync: jest.fn(() => Promise.reject(new Error("Declined"))),
+  getLastKnownPositionAsync: jest.fn(),
   getCurrentPositionAsync: jest.fn(),
 }));
 
@@ -31,4 +33,26 @@ test.each([
   });
 
   expect(await locationProvider.getPosition()).toEqual({ lat: 51.5, lon: -0.12, accuracyMeters });
+});
+
+test("requestPermission is true if the user turns location on in the system dialog", async () => {
+  Location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: true });
+  Location.hasServicesEnabledAsync.mockResolvedValue(false);
+  Location.enableNetworkProviderAsync.mockImplementationOnce(async () => {
+    Location.hasServicesEnabledAsync.mockResolvedValue(true);
+  });
+
+  expect(await locationProvider.requestPermission()).toBe(true);
+});
+
+test("getPosition prefers a recent, accurate position", async () => {
+  Location.getLastKnownPositionAsync.mockResolvedValueOnce({
+    coords: { latitude: 51.4, longitude: -0.2, accuracy: 10 },
+  });
+
+  expect(await locationProvider.getPosition()).toEqual({
+    lat: 51.4,
+    lon: -0.2,
+    accuracyMeters: 10,
+  });
 });

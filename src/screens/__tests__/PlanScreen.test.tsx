@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 import {
   BRIXTON,
   createStoredDraft,
@@ -79,6 +80,25 @@ describe("PlanScreen", () => {
     await pressButton("Undo");
 
     expect(getButton(/^Person 1, Ealing Broadway/)).toBeOnTheScreen();
+  });
+
+  it("withdraws Undo after a later edit", async () => {
+    await renderPeople(createPeople(3));
+    await pressButton("Remove Person 1");
+
+    await pressRadio("Arrive by");
+
+    expect(screen.queryByRole("button", { name: "Undo" })).toBeNull();
+  });
+
+  it("announces nothing while another screen covers it", async () => {
+    const { setOnline } = await renderPeople(createPeople(2));
+    await pressButton(/^Person 1,/);
+    jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+    await setOnline(false);
+
+    expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
   });
 
   it("empties the draft on New plan", async () => {

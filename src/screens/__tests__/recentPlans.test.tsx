@@ -1,6 +1,7 @@
 import { DAY_MS, formatIsoTime, HOUR_MS } from "@evenway/core";
 import { screen } from "@testing-library/react-native";
 import {
+  BRIXTON,
   createPlace,
   createStoredDraft,
   createTestPerson,
@@ -8,7 +9,7 @@ import {
   STRATFORD,
 } from "../../__tests__/support/fixtures";
 import { advanceTime, NOW_MS, renderApp } from "../../__tests__/support/renderApp";
-import { getButton, pressButton } from "../../__tests__/support/userActions";
+import { getButton, pressButton, typeQuery } from "../../__tests__/support/userActions";
 
 const RECENT_PLAN_NAME = /^Checked at .*, Ealing Broadway and Stratford/;
 
@@ -75,6 +76,29 @@ describe("recent plans", () => {
 
     const [request] = journeyClient.listCandidates.mock.lastCall;
     expect(request.origins[0]).toMatchObject({ lat: 51.46, lon: -0.21 });
+  });
+
+  it("checks again from where Home is now", async () => {
+    const place = createPlace(EALING, { source: "saved", savedPlaceId: "home" });
+    const people = [
+      createTestPerson("Host", null, { place }),
+      createTestPerson("Guest", STRATFORD),
+    ];
+    const storedRecords = await storeRecentPlan({ people });
+    jest.setSystemTime(NOW_MS + HOUR_MS);
+    const { journeyClient } = await renderApp({ storedRecords });
+    await pressButton(/^Person 1,/);
+    await pressButton(/^Starting from/);
+    await pressButton("Set Home");
+    await typeQuery("brixton");
+    await pressButton(/^Brixton, station/);
+    await pressButton("Done");
+
+    await pressButton(/^Results for/);
+    await pressButton("Check again");
+
+    const [request] = journeyClient.listCandidates.mock.lastCall;
+    expect(request.origins[0]).toMatchObject({ lat: BRIXTON.lat, lon: BRIXTON.lon });
   });
 
   it("offers its places in Place Search before anything is typed", async () => {

@@ -10,7 +10,11 @@ import {
 import type { Draft } from "../../stores/planStore";
 import { describeSearchError } from "../../utils/errorText";
 import { createPerson } from "../../utils/people";
-import { describeFailedLookups, LINK_FAULT_MESSAGES } from "../../utils/shortcutText";
+import {
+  describeFailedLookups,
+  EN_ROUTE_OFFLINE_MESSAGE,
+  LINK_FAULT_MESSAGES,
+} from "../../utils/shortcutText";
 import { OWN_LABEL, type LinkField } from "./linkFields";
 
 type SearchDraft = Omit<Plan, "id" | "createdAt">;
@@ -18,7 +22,7 @@ type SearchDraft = Omit<Plan, "id" | "createdAt">;
 export type LinkStep =
   | { kind: "resolving" }
   | { kind: "askForPlace"; field: LinkField }
-  /** `draft` is null if the link gave nothing to fill in. */
+  /** `draft` is null if the link has nothing that Plan can hold. */
   | { kind: "openPlan"; draft: Draft | null; notice: string | undefined }
   | { kind: "search"; draft: SearchDraft };
 
@@ -69,8 +73,11 @@ export function getLinkStep(
 
   const draft = buildDraft(link, fields, conditions);
   const notice = findNotice(link, fields, draft, conditions.nowMs);
-  // Plan reports a missing connection itself, and a notice would outlast the reconnection.
   if (notice || !conditions.isOnline) {
+    // Plan has no field for a destination: filling it in would offer a different search.
+    if (link.destination)
+      return { kind: "openPlan", draft: null, notice: notice ?? EN_ROUTE_OFFLINE_MESSAGE };
+    // Plan reports a missing connection itself, and a notice would outlast the reconnection.
     return { kind: "openPlan", draft: link.people.length > 0 ? draft : null, notice };
   }
 
