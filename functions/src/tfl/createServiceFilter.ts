@@ -6,17 +6,17 @@ import type { LiveService } from "./parseLiveServices";
 
 type Directory = Pick<StationDirectory, "stationsByStopId" | "linesById">;
 
-/** The stops after boarding, up to and including the destination, for each way to get there. */
+/**
+ * The stops after boarding, up to and including the destination, for each way to get there. The
+ * Circle line calls at Edgware Road twice. The later call applies to both ends, because a feed
+ * lists trains that arrive at a stop, not those that start there.
+ */
 function listSegments(routes: string[][], boardingKey: string, destinationKey: string) {
-  return routes.flatMap((route) =>
-    route.flatMap((key, boardingIndex) => {
-      // The Circle line calls at Edgware Road twice, and terminates at the second call.
-      const destinationIndex = route.lastIndexOf(destinationKey);
-      return key === boardingKey && destinationIndex > boardingIndex
-        ? [route.slice(boardingIndex + 1, destinationIndex + 1)]
-        : [];
-    }),
-  );
+  return routes.flatMap((route) => {
+    const calls = route.slice(0, route.lastIndexOf(destinationKey) + 1);
+    const boardingIndex = calls.slice(0, -1).lastIndexOf(boardingKey);
+    return boardingIndex === -1 ? [] : [calls.slice(boardingIndex + 1)];
+  });
 }
 
 /** Creates the predicate for trains that go from `request.stopId` to its alighting stop. */
@@ -46,10 +46,13 @@ export function createServiceFilter(
   return (service) => {
     const { naptanId = request.stopId, destinationNaptanId, direction } = service;
     const destinationKey = destinationNaptanId && getStopKey(destinationNaptanId);
-    if (getStopKey(naptanId) !== boardingKey || destinationKey === boardingKey) return false;
+    if (getStopKey(naptanId) !== boardingKey) return false;
+    // A terminating train has no direction. One that has a direction returns here after a loop.
+    if (destinationKey === boardingKey && !direction) return false;
     if (direction && request.direction && direction !== request.direction) return false;
     const isDirectionConfirmed = direction === request.direction;
-    if (request.alightingStopId === null) return isDirectionConfirmed;
+    if (request.alightingStopId === null)
+      return isDirectionConfirmed && destinationKey !== boardingKey;
     if (!destinationKey) return false;
 
     const alightingKey = getStopKey(request.alightingStopId);

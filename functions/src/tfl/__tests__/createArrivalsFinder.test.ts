@@ -70,6 +70,27 @@ test.each([
   expect(await findHints(leg, [row])).toHaveLength(count);
 });
 
+describe("at Edgware Road, where the Circle line calls twice", () => {
+  const from = "Edgware Road (Circle Line)";
+
+  test.each([
+    ["a through train", "outbound", 1],
+    ["a terminating train, which has no direction", "", 0],
+  ])("to Baker Street, %s (%j) gives %i hints", async (_, direction, count) => {
+    const leg = { lineId: "circle", from, to: "Baker Street", direction: "outbound" };
+    expect(await findHints(leg, [createRow("circle", from, { direction })])).toHaveLength(count);
+  });
+
+  test.each([
+    ["Ladbroke Grove", 1],
+    ["Bayswater", 0],
+  ])("to %s, a train that arrives for Hammersmith gives %i hints", async (to, count) => {
+    const leg = { lineId: "circle", from, to, direction: "inbound" };
+    const row = createRow("circle", "Hammersmith", { direction: "inbound" });
+    expect(await findHints(leg, [row])).toHaveLength(count);
+  });
+});
+
 test("the direction alone filters a leg with no alighting stop", async () => {
   const rows = [
     createNorthboundRow({ direction: "outbound" }),
