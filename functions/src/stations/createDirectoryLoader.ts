@@ -9,35 +9,36 @@ import { updateStoredIndex, type IndexDependencies } from "./updateStoredIndex";
 
 /**
  * Keeps the stored index in memory for `limits.indexCacheTtlMs`, and builds it if it is absent.
- * Concurrent callers share one load. If a reload fails, the previous index stays in use.
+ * Concurrent callers share one load. The previous index stays in use until a reload succeeds, so
+ * only the first load delays or fails a request.
  */
 export function createDirectoryLoader(
   dependencies: IndexDependencies,
   getCurrentTimeMs: () => number,
 ): GetStationDirectory {
   const { indexStorage, limits, logger } = dependencies;
-  let previousDirectory: StationDirectory | undefined;
+  let directory: StationDirectory | undefined;
   let currentLoad: Promise<StationDirectory> | undefined;
   let expiresAtMs = 0;
 
   async function loadDirectory(): Promise<StationDirectory> {
     try {
       const lines = (await indexStorage.readLines()) ?? (await updateStoredIndex(dependencies));
-      previousDirectory = createStationDirectory(buildStationIndex(lines));
+      directory = createStationDirectory(buildStationIndex(lines));
     } catch (error) {
       logger.error("The station index failed to load", describeError(error));
-      if (!previousDirectory) throw error;
+      if (!directory) throw error;
     }
-    return previousDirectory;
+    return directory;
   }
 
-  return () => {
+  return async () => {
     if (!currentLoad || getCurrentTimeMs() >= expiresAtMs) {
       expiresAtMs = Infinity;
       currentLoad = loadDirectory().finally(() => {
-        expiresAtMs = previousDirectory ? getCurrentTimeMs() + limits.indexCacheTtlMs : 0;
+        expiresAtMs = directory ? getCurrentTimeMs() + limits.indexCacheTtlMs : 0;
       });
     }
-    return currentLoad;
+    return directory ?? currentLoad;
   };
 }

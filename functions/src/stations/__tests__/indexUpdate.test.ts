@@ -1,3 +1,4 @@
+import { setImmediate as waitForImmediate } from "node:timers/promises";
 import { createRouteSequences } from "../../../../dev/simulator/tfl/routeSequences";
 import {
   createMemoryIndexStorage,
@@ -120,6 +121,25 @@ describe("the proxy's index", () => {
     const directory = await getDirectory();
     clock.timeMs = limits.indexCacheTtlMs;
     expect(await getDirectory()).toBe(directory);
+  });
+
+  test("a pending reload does not delay requests", async () => {
+    const readLines = jest.fn().mockReturnValue(new Promise(jest.fn()));
+    const { clock, getDirectory } = createLoader(readLines.mockResolvedValueOnce(OUTDATED_LINES));
+    const directory = await getDirectory();
+    clock.timeMs = limits.indexCacheTtlMs;
+    const result = await Promise.race([getDirectory(), waitForImmediate("pending")]);
+    expect(result === directory).toBe(true);
+  });
+
+  test("a completed reload replaces the index in memory", async () => {
+    const readLines = jest.fn().mockResolvedValue(getSimulatorLines());
+    const { clock, getDirectory } = createLoader(readLines.mockResolvedValueOnce(OUTDATED_LINES));
+    await getDirectory();
+    clock.timeMs = limits.indexCacheTtlMs;
+    await getDirectory();
+    await waitForImmediate();
+    expect((await getDirectory()).linesById.get("victoria").name).toBe("Victoria");
   });
 });
 
