@@ -7,7 +7,7 @@ import {
   optionalTextSchema,
   parseProviderBody,
 } from "../proxy/providerSchemas";
-import { cleanStopName } from "./cleanStopName";
+import { cleanStationName } from "./cleanStopName";
 
 const stopRecordSchema = coordinatesSchema.extend({
   id: stopIdSchema,
@@ -47,8 +47,8 @@ function convertStop(stop: StopRecord, stations: Map<string, StopRecord>) {
   const icsCode = icsId ?? stop.icsId ?? null;
   return {
     id: stop.id,
-    name: cleanStopName(stop.name),
-    station: { id: stationId, name: cleanStopName(name), lat, lon, icsCode },
+    name: cleanStationName(stop.name),
+    station: { id: stationId, name: cleanStationName(name), lat, lon, icsCode },
   };
 }
 

@@ -56,6 +56,14 @@ test("distinct stations with one name are told apart by mode", () => {
   expect(stations.map(({ name }) => name)).toEqual(["Beta", "Beta (Overground)"]);
 });
 
+test.each([
+  ["Brent Cross West Station", "Brent Cross West"],
+  ["Battersea Power Station Underground Station", "Battersea Power Station"],
+])("the stop %j is the station %j", (stopName, name) => {
+  const line = createLine("red", "tube", [createStop("940GB", stopName)]);
+  expect(buildStationIndex([line]).stations).toMatchObject([{ name }]);
+});
+
 test("an invalid stop leaves the rest of the line", () => {
   const line = createLine("red", "tube", [{ id: "940GA" }, createStop("940GB", "Beta")]);
   expect(line.stops.map(({ id }) => id)).toEqual(["940GB"]);
