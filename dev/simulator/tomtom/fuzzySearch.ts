@@ -5,6 +5,13 @@ import { findAddressByPostcode, searchAddresses, type Address } from "./addresse
 const DEFAULT_LIMIT = 10;
 const COUNTRY = { countryCode: "GB", country: "United Kingdom", countryCodeISO3: "GBR" };
 
+/** The search index of each result type. */
+const INDEX_NAMES = new Map([
+  ["POI", "POI"],
+  ["Point Address", "PAD"],
+  ["Street", "Str"],
+]);
+
 function formatResult(type: string, { lat, lon }: Address, address: object) {
   return {
     type,
@@ -54,7 +61,15 @@ function formatAddressResult(address: Address, houseNumber: string | undefined) 
   return formatResult(type, address, { ...fields, freeformAddress });
 }
 
-function findResults(text: string): object[] {
+type SearchResult = ReturnType<typeof formatResult>;
+
+/** `extendedPostalCodesFor` lists the only indexes whose results have a full postcode. */
+function limitPostcode(result: SearchResult, indexNames: string[] | undefined) {
+  if (!indexNames || indexNames.includes(INDEX_NAMES.get(result.type) ?? "")) return result;
+  return { ...result, address: { ...result.address, extendedPostalCode: undefined } };
+}
+
+function findResults(text: string): SearchResult[] {
   const postcodeMatch = findAddressByPostcode(text);
   if (postcodeMatch) return [formatPostcodeResult(postcodeMatch)];
   const [houseNumberPrefix = "", houseNumber] = /^\s*(\d+[a-z]?),? /i.exec(text) ?? [];
@@ -66,7 +81,9 @@ function findResults(text: string): object[] {
 /** GET /search/2/search/{query}.json */
 export function handleFuzzySearch({ query }: ProviderRequest, text: string): ProviderResponse {
   const matches = findResults(text);
-  const results = matches.slice(0, Number(query.limit ?? DEFAULT_LIMIT));
+  const results = matches
+    .slice(0, Number(query.limit ?? DEFAULT_LIMIT))
+    .map((result) => limitPostcode(result, query.extendedPostalCodesFor?.split(",")));
   const summary = {
     query: text.toLowerCase(),
     queryType: "NON_NEAR",

@@ -34,7 +34,8 @@ const SEARCH_QUERY = {
   countrySet: "GB",
   language: "en-GB",
   geobias: `point:${CHARING_CROSS.lat},${CHARING_CROSS.lon}`,
-  extendedPostalCodesFor: "PAD,Addr,POI",
+  // The result for a postcode has the type "Street", so it needs the index "Str".
+  extendedPostalCodesFor: "PAD,Addr,POI,Str",
 };
 
 function formatPoint({ lat, lon }: Coordinates): string {

@@ -27,6 +27,12 @@ test("every spelling of a postcode is the same provider query and the same place
   expect(new Set(simulator.getRequests().map(({ url }) => url)).size).toBe(1);
 });
 
+test("a postcode is named after its full code", async () => {
+  const { client } = await startProxy();
+  const { addresses } = await client.searchPlaces({ query: "sw1a1aa" }, SIGNAL);
+  expect(addresses).toMatchObject([{ name: "SW1A 1AA" }]);
+});
+
 test.each([
   ["../../routing?key=x#y", "../../routing?key=x#y"],
   ["50% & more", "50% & more"],
