@@ -8,15 +8,11 @@ import {
 } from "@evenway/core";
 import { HttpsError, onCall, type CallableRequest } from "firebase-functions/https";
 import { createRateLimiter } from "../proxy/createRateLimiter";
+import { getClientAddress } from "../proxy/getClientAddress";
 import { createRefusal } from "./createRefusal";
 import { isCodeRedeemed, issueCode, redeemCode, revokeCode } from "./linkCodes";
 
 const CLIENT_LIMIT = { count: 60, windowMs: MINUTE_MS };
-
-/** Google appends the last X-Forwarded-For entry; a client can forge the others. */
-function getClientAddress({ rawRequest }: CallableRequest<unknown>): string {
-  return rawRequest.get("X-Forwarded-For")?.split(",").at(-1)?.trim() ?? "unknown";
-}
 
 /** Defines a callable with a limit per client address. One instance keeps the count exact. */
 function defineCallable<Response>(
@@ -26,7 +22,7 @@ function defineCallable<Response>(
   return onCall<unknown, Promise<Response>>(
     { region: FUNCTIONS_REGION, maxInstances: 1 },
     async (request) => {
-      await countClientCall(getClientAddress(request)).catch(() => {
+      await countClientCall(getClientAddress(request.rawRequest)).catch(() => {
         throw createRefusal("rateLimited");
       });
       return handleRequest(request);

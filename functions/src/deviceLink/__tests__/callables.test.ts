@@ -2,7 +2,8 @@ import { redeemLinkCode } from "../callables";
 
 /** Sends a malformed code, which is refused before any Firebase service is called. */
 function getRefusalReason(forwardedFor) {
-  const request = { data: { code: "short" }, rawRequest: { get: () => forwardedFor } };
+  const rawRequest = { headers: { "x-forwarded-for": forwardedFor } };
+  const request = { data: { code: "short" }, rawRequest };
   return redeemLinkCode.run(request).catch((error) => error.details.reason);
 }
 
