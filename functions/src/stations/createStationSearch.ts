@@ -2,21 +2,21 @@ import type { Station } from "@evenway/core";
 import MiniSearch, { type SearchOptions } from "minisearch";
 import type { IndexedStation } from "./stationIndex";
 import { formatCanonicalName, listSynonyms, splitWords } from "./stationNameTerms";
+import { removePartialWord, removeQualifiers } from "./stationQuerySuffixes";
 
 const MAX_RESULT_COUNT = 8;
-/** Words that people add after a name, including a partly typed "station". */
-const STATION_SUFFIX =
-  /(?: (?:station|statio|stati|stat|sta|stn|stop|tube|underground|overground|dlr|tram|rail|railway|train))+(?: london)?$/;
-const CITY_AFFIX = /^london | london$/;
+const CITY_AFFIX = /^london | london(?: uk)?$/;
 
-/** A short first word gets no edit, because one edit turns "Pond Street" into "Bond Street". */
-function getMaxEditDistance(word: string, wordIndex: number): number | false {
+/**
+ * A short first word gets no edit, because one edit turns "Pond Street" into "Bond Street". A
+ * single word gets fewer, because two edits turn "Brighton" into "Brixton".
+ */
+function getMaxEditDistance(word: string, wordIndex: number, words: string[]): number | false {
   if (word.length < (wordIndex === 0 ? 5 : 4) || /\d/.test(word)) return false;
-  return word.length < 9 ? 1 : 2;
+  return word.length < (words.length === 1 ? 9 : 8) ? 1 : 2;
 }
 
 const PREFIX_OPTIONS: SearchOptions = { prefix: (_, index, words) => index === words.length - 1 };
-const FUZZY_OPTIONS: SearchOptions = { ...PREFIX_OPTIONS, fuzzy: getMaxEditDistance };
 
 interface NameEntry {
   id: number;
@@ -32,6 +32,14 @@ const OTHER_TIER = 2;
 function getMatchTier({ canonicalName }: NameEntry, canonicalText: string): number {
   if (canonicalName === canonicalText) return EXACT_TIER;
   return canonicalName.startsWith(canonicalText) ? PREFIX_TIER : OTHER_TIER;
+}
+
+/** True if each word begins the word at its position in the name: "tott ct rd", "s kensington". */
+function isAbbreviation(words: string[], { canonicalName }: NameEntry): boolean {
+  const nameWords = canonicalName.split(" ");
+  return words.every((word, index) =>
+    listSynonyms(nameWords[index] ?? "").some((spelling) => spelling.startsWith(word)),
+  );
 }
 
 function rankStations(matches: { station: IndexedStation; tier: number }[]): Station[] {
@@ -65,6 +73,12 @@ export function createStationSearch(stations: IndexedStation[]): (query: string)
   });
   index.addAll(entries);
   const canonicalNames = new Set(entries.map(({ canonicalName }) => canonicalName));
+  const knownWords = new Set(entries.flatMap(({ name }) => splitWords(name)));
+  const fuzzyOptions: SearchOptions = {
+    ...PREFIX_OPTIONS,
+    // A word of any name is not a typing error: "Greenwich Park" is not "Greenwich Sark".
+    fuzzy: (word, ...rest) => !knownWords.has(word) && getMaxEditDistance(word, ...rest),
+  };
 
   function findStations(text: string, options: SearchOptions, maxTier = OTHER_TIER): Station[] {
     const canonicalText = formatCanonicalName(text);
@@ -75,17 +89,21 @@ export function createStationSearch(stations: IndexedStation[]): (query: string)
     return rankStations(matches.filter(({ tier }) => tier <= maxTier));
   }
 
+  function findAbbreviatedStations(text: string): Station[] {
+    const matches = text ? entries.filter((entry) => isAbbreviation(text.split(" "), entry)) : [];
+    return rankStations(matches.map(({ station }) => ({ station, tier: PREFIX_TIER })));
+  }
+
   return (query) => {
-    // A suffix can be part of the name: "Bethnal Green (Overground)".
-    const isWholeName = canonicalNames.has(formatCanonicalName(query));
-    const fullText = splitWords(query).join(" ");
-    const text = isWholeName ? fullText : fullText.replace(STATION_SUFFIX, "");
+    const text = removeQualifiers(query, canonicalNames);
     // From the strictest interpretation to the most tolerant. The first with a match decides.
     const interpretations = [
       findStations(text, PREFIX_OPTIONS),
       findStations(text.replaceAll(" ", ""), {}),
       findStations(text.replace(CITY_AFFIX, ""), {}, PREFIX_TIER),
-      findStations(text, FUZZY_OPTIONS),
+      findAbbreviatedStations(text),
+      findStations(removeQualifiers(removePartialWord(text), canonicalNames), {}, PREFIX_TIER),
+      findStations(text, fuzzyOptions),
     ];
     return interpretations.find((matches) => matches.length > 0) ?? [];
   };

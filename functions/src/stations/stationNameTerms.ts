@@ -8,9 +8,13 @@ const SYNONYM_GROUPS = [
   ["park", "pk"],
   ["lane", "ln"],
   ["avenue", "ave"],
-  ["gardens", "gdns"],
+  ["broadway", "bway", "bdwy", "bdy"],
+  ["gardens", "garden", "gdns", "gdn"],
+  ["green", "grn"],
+  ["north", "nth"],
+  ["south", "sth"],
   ["great", "gt"],
-  ["junction", "jn", "jct", "junc"],
+  ["junction", "jn", "jnc", "jct", "junc"],
   ["international", "intl"],
   ["terminal", "terminals"],
   ["2", "two"],
@@ -22,18 +26,33 @@ const SYNONYM_GROUPS = [
 ];
 const SYNONYMS = new Map(SYNONYM_GROUPS.flatMap((group) => group.map((word) => [word, group])));
 
-const IGNORED_WORDS = new Set(["and", "n", "the"]);
+/** Single words that stand for several, or for a different one. */
+const EXPANSIONS = new Map([
+  ["cx", "charing cross"],
+  ["kx", "kings cross"],
+  ["kgx", "kings cross"],
+  ["tcr", "tottenham court road"],
+  ["lhr", "heathrow"],
+  ["lgw", "gatwick"],
+  ["mainline", "main line"],
+]);
+
+export const IGNORED_WORDS = ["and", "the"];
 
 /** Splits text into lower-case words with no accents, apostrophes or punctuation. */
 export function splitWords(text: string): string[] {
-  return text
-    .normalize("NFKD")
-    .toLowerCase()
-    .replace(/[\p{M}'‘’ʼ`]/gu, "")
-    .replace(/\bt([2-5])\b/g, "terminal $1")
-    .replace(/\bcx\b/g, "charing cross")
-    .split(/[^\p{L}\p{N}]+/u)
-    .filter((word) => word && !IGNORED_WORDS.has(word));
+  return (
+    text
+      .normalize("NFKD")
+      .toLowerCase()
+      .replace(/[\p{M}'‘’ʼ`]/gu, "")
+      .replace(/\bt([2-5])\b/g, "terminal $1")
+      // Between two words "n" means "and". At either end it abbreviates "north".
+      .replace(/(?<=\w\s+)n(?=\s+\w)/g, "and")
+      .split(/[^\p{L}\p{N}]+/u)
+      .flatMap((word) => EXPANSIONS.get(word)?.split(" ") ?? word)
+      .filter((word) => word && !IGNORED_WORDS.includes(word))
+  );
 }
 
 export function listSynonyms(word: string): string[] {
