@@ -16,7 +16,7 @@ async function readResultCards(page) {
   const cards = await getResultCards(page).all();
   return Promise.all(
     cards.map(async (card) => {
-      const label = await card.getAttribute("aria-label");
+      const label = await card.getByRole("button").getAttribute("aria-label");
       const readNumber = (pattern) => Number(pattern.exec(label)[1]);
       return {
         text: await card.innerText(),

@@ -1,9 +1,9 @@
 import { readdir, readFile } from "node:fs/promises";
 import path from "node:path";
 import { z } from "zod";
-import { findBundleLeaks } from "./findBundleLeaks";
 import { SIMULATOR_KEYS } from "../shared/simulatorKeys";
-import { runProcess } from "./processes";
+import { runExpoExport } from "./expo";
+import { findBundleLeaks } from "./findBundleLeaks";
 import { createTemporaryDirectory, runScript } from "./runScript";
 
 const PLATFORMS = ["ios", "android"];
@@ -31,12 +31,10 @@ async function readBundle(outputDirectory: string, platform: string) {
 
 await runScript(async () => {
   console.log("Exporting the production iOS and Android bundles...");
-  const outputDirectory = await createTemporaryDirectory();
-  const args = ["export", "--source-maps", "--output-dir", outputDirectory];
-  args.push(...PLATFORMS.map((platform) => `--platform=${platform}`));
+  const args = ["--source-maps", ...PLATFORMS.map((platform) => `--platform=${platform}`)];
   // A Metro cache of its own keeps these inlined settings out of a later release build.
-  const cacheDirectory = await createTemporaryDirectory();
-  await runProcess("expo", args, { env: { ...EXPORT_ENVIRONMENT, TMPDIR: cacheDirectory } });
+  const env = { ...EXPORT_ENVIRONMENT, TMPDIR: await createTemporaryDirectory() };
+  const outputDirectory = await runExpoExport(args, { env });
 
   let leakCount = 0;
   for (const platform of PLATFORMS) {

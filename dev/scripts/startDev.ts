@@ -3,7 +3,7 @@ import { parseArgs } from "node:util";
 import qrcode from "qrcode";
 import { DEV_BACKEND_PORTS, LOOPBACK_HOST } from "../shared/backendAddress";
 import { startBackend, warmStationIndex } from "./backend";
-import { startExpoServer } from "./expoServer";
+import { startExpoServer } from "./expo";
 import { readLiveKeys } from "./liveKeys";
 import { checkEmulatorPrerequisites, checkPortsAreFree } from "./prerequisites";
 import { printOutput } from "./processes";

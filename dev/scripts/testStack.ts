@@ -4,9 +4,9 @@ import { once } from "node:events";
 import { LOOPBACK_HOST, type BackendPorts } from "../shared/backendAddress";
 import { findFreeBackendPorts, startBackend, warmStationIndex } from "./backend";
 import { startEmulators } from "./emulators";
+import { runExpoExport } from "./expo";
 import { getRepositoryPath } from "./paths";
-import { runProcess, type ManagedProcess } from "./processes";
-import { createTemporaryDirectory } from "./runScript";
+import type { ManagedProcess } from "./processes";
 
 /** A Tuesday noon in London. The clocks of the page, functions and simulator all start here. */
 const START_TIME_MS = Date.parse("2026-06-09T12:00:00+01:00");
@@ -18,17 +18,11 @@ export interface TestStack {
   clockOffsetMs: number;
 }
 
-async function exportBrowserEntry(): Promise<string> {
-  const outputDirectory = await createTemporaryDirectory();
-  await runProcess("expo", ["export", "--platform", "web", "--output-dir", outputDirectory], {
-    cwd: getRepositoryPath("dev/browser"),
-  });
-  return outputDirectory;
-}
-
 /** Serves a static export of the browser entry, with a backend of its own on free loopback ports. */
 export async function startTestStack(): Promise<TestStack> {
-  const exportDirectory = await exportBrowserEntry();
+  const exportDirectory = await runExpoExport(["--platform=web"], {
+    cwd: getRepositoryPath("dev/browser"),
+  });
 
   let emulatorOutput = "";
   const ports = await findFreeBackendPorts();

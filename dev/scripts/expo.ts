@@ -1,5 +1,14 @@
+import { availableParallelism } from "node:os";
 import { LOOPBACK_HOST } from "../shared/backendAddress";
-import { printOutput, startProcess, waitUntilReady, type ManagedProcess } from "./processes";
+import {
+  printOutput,
+  runProcess,
+  startProcess,
+  waitUntilReady,
+  type ManagedProcess,
+  type ProcessOptions,
+} from "./processes";
+import { createTemporaryDirectory } from "./runScript";
 
 interface ExpoServerSettings {
   project: "device" | "browser";
@@ -24,4 +33,12 @@ export async function startExpoServer(settings: ExpoServerSettings): Promise<Man
     ),
   );
   return server;
+}
+
+/** Runs `expo export` on every core, and returns the temporary directory that holds its output. */
+export async function runExpoExport(args: string[], options: ProcessOptions): Promise<string> {
+  const outputDirectory = await createTemporaryDirectory();
+  const outputArgs = ["--output-dir", outputDirectory, `--max-workers=${availableParallelism()}`];
+  await runProcess("expo", ["export", ...args, ...outputArgs], options);
+  return outputDirectory;
 }
