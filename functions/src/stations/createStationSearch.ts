@@ -25,12 +25,15 @@ interface NameEntry {
   station: IndexedStation;
 }
 
-const EXACT_TIER = 0;
-const PREFIX_TIER = 1;
-const OTHER_TIER = 2;
+const EXACT_NAME_TIER = 0;
+const EXACT_ALIAS_TIER = 1;
+const PREFIX_TIER = 2;
+const OTHER_TIER = 3;
 
-function getMatchTier({ canonicalName }: NameEntry, canonicalText: string): number {
-  if (canonicalName === canonicalText) return EXACT_TIER;
+function getMatchTier({ name, canonicalName, station }: NameEntry, canonicalText: string): number {
+  if (canonicalName === canonicalText) {
+    return name === station.name ? EXACT_NAME_TIER : EXACT_ALIAS_TIER;
+  }
   return canonicalName.startsWith(canonicalText) ? PREFIX_TIER : OTHER_TIER;
 }
 

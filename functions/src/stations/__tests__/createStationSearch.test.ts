@@ -1,4 +1,4 @@
-import { getSimulatorIndex } from "../../__tests__/support/indexFixtures";
+import { getSimulatorIndex, getStation } from "../../__tests__/support/indexFixtures";
 import { NON_STATION_QUERIES, TYPED_STATION_NAMES } from "../../__tests__/support/stationQueries";
 import { createStationSearch } from "../createStationSearch";
 
@@ -25,6 +25,13 @@ test.each(["Edgware Road", "Bethnal Green"])(
 test("every station is the first result for its own name", () => {
   const misses = stations.filter(({ name, stopId }) => searchStations(name)[0]?.stopId !== stopId);
   expect(misses.map(({ name }) => name)).toEqual([]);
+});
+
+test("a station's own name outranks the alias of a station with more lines", () => {
+  const [tube, overground] = searchStations("Bethnal Green").map(({ name }) => getStation(name));
+  const interchange = { ...overground, lines: getStation("Stratford").lines };
+  const [first] = createStationSearch([interchange, tube])("bethnal green tube");
+  expect(first.name).toBe("Bethnal Green");
 });
 
 test("a short prefix gives at most 8 stations", () => {
