@@ -1,7 +1,9 @@
 import { DAY_MS, formatLondonDateTime, MINUTE_MS, parseLondonDateTime } from "@evenway/core";
+import { LRUCache } from "lru-cache";
 import { z } from "zod";
 import type { ObstacleType } from "../network/types";
 import { planJourneys } from "../planner/planJourneys";
+import type { Journey } from "../planner/types";
 import type { ProviderRequest, ProviderResponse } from "../server/types";
 import {
   createNoJourneyError,
@@ -20,6 +22,9 @@ import {
 const MAX_LEAD_MS = 35 * DAY_MS;
 /** Unless `calcOneDirection` is true, TfL also searches on the wrong side of the given time. */
 const OVERSHOOT_MINUTES = 5;
+
+/** Planning is deterministic and takes most of a request's time, and fault tests repeat requests. */
+const plannedJourneys = new LRUCache<string, Journey[]>({ max: 2000 });
 
 const preferenceSchema = z.enum([
   "norequirements",
@@ -103,7 +108,10 @@ export function handleJourneyResults(
 
   const sign = query.timeIs === "arriving" ? -1 : 1;
   const searchMinute = minute - (query.calcOneDirection === "true" ? 0 : sign * OVERSHOOT_MINUTES);
-  const journeys = planJourneys({ from, to, minute: searchMinute, sign, forbiddenObstacles });
+  const options = { minute: searchMinute, sign, forbiddenObstacles } as const;
+  const key = JSON.stringify([fromText, toText, options]);
+  const journeys = plannedJourneys.get(key) ?? planJourneys({ from, to, ...options });
+  plannedJourneys.set(key, journeys);
   if (journeys.length === 0) return createNoJourneyError(request);
 
   const body = {
