@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from "@evenway/core";
+import { DAY_MS, HOUR_MS, MINUTE_MS, PROXY_TIMEOUT_MS } from "@evenway/core";
 import {
   createMemoryIndexStorage,
   getSimulatorLines,
@@ -112,6 +112,17 @@ describe("the station index", () => {
     jest.advanceTimersByTime(2 * HOUR_MS);
     expectFaultFreeRun(await completeSearch(PLAN, client));
     expect(readLines).toHaveBeenCalled();
+  });
+
+  it("serves the first search even if its build outlasts one request", async () => {
+    const indexStorage = createMemoryIndexStorage();
+    const writeLines = indexStorage.writeLines;
+    indexStorage.writeLines = async (lines) => {
+      await new Promise((resolve) => setTimeout(resolve, PROXY_TIMEOUT_MS));
+      await writeLines(lines);
+    };
+    const { client } = await startStack({ indexStorage, limits: {} });
+    expectFaultFreeRun(await completeSearch(PLAN, client));
   });
 
   it("fails the run when its first build fails, and is built on retry", async () => {
