@@ -41,7 +41,11 @@ const PersonEditScreen = ({ navigation, route }: RootScreenProps<"PersonEdit">) 
         place={person.place}
         onPress={() => navigation.navigate("PlaceSearch", { target: { kind: "person", personId } })}
       />
-      <Section title="Travelling by" index={2}>
+      <Section
+        title="Travelling by"
+        index={2}
+        footnote={person.mode === "drive" ? "Driving times don’t include parking." : undefined}
+      >
         <TravelModeControl
           accessibilityLabel="Travelling by"
           value={person.mode}

@@ -2,6 +2,7 @@ import { Platform } from "react-native";
 import Header from "../components/Global/Header";
 import IconCircle from "../components/Global/IconCircle";
 import ListRow from "../components/Global/ListRow";
+import NoticeRow from "../components/Global/NoticeRow";
 import RowGroup from "../components/Global/RowGroup";
 import Screen from "../components/Global/Screen";
 import Section from "../components/Global/Section";
@@ -29,11 +30,7 @@ const ShortcutsScreen = () => (
     </Section>
     <Section title="Start with a tap" index={2}>
       <RowGroup>
-        <ListRow
-          title={launcher.title}
-          subtitle={launcher.description}
-          leading={<IconCircle icon="apps" />}
-        />
+        <NoticeRow icon="apps" title={launcher.title} text={launcher.description} />
       </RowGroup>
     </Section>
     <Section

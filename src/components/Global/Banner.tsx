@@ -24,7 +24,7 @@ const Banner = ({ message, tone = "warning", icon = "alert-circle", action }: Ba
       <AppText variant="captionStrong" color={foreground} style={styles.message}>
         {message}
       </AppText>
-      {action && <TextButton {...action} color="text" />}
+      {action && <TextButton {...action} color={foreground} isUnderlined />}
     </View>
   );
 };

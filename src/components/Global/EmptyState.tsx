@@ -35,7 +35,7 @@ const styles = StyleSheet.create({
     padding: SPACING.lg,
   },
   title: { marginTop: SPACING.md },
-  text: { maxWidth: 340, textAlign: "center" },
+  text: { maxWidth: 300, textAlign: "center" },
 });
 
 export default EmptyState;

@@ -18,12 +18,7 @@ const Header = ({ title, subtitle, isTab = false, trailing }: HeaderProps) => (
     <View style={styles.row}>
       {!isTab && <BackButton />}
       <View style={styles.titles}>
-        <AppText
-          role="heading"
-          variant={isTab ? "title" : "heading"}
-          color="primaryText"
-          numberOfLines={2}
-        >
+        <AppText role="heading" variant={isTab ? "title" : "heading"} color="primaryText">
           {title}
         </AppText>
         <AppText variant="caption" color="secondaryText" maxFontSizeMultiplier={1.4}>

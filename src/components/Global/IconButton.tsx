@@ -29,7 +29,7 @@ const IconButton = ({
   variant = "neutral",
   isDisabled = false,
 }: IconButtonProps) => {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const { foreground, background } = VARIANT_COLORS[variant];
   return (
     <Touchable
@@ -42,7 +42,10 @@ const IconButton = ({
         style={[
           styles.circle,
           background && { backgroundColor: colors[background] },
-          variant === "floating" && styles.floating,
+          variant === "floating" && [
+            styles.floating,
+            { borderColor: isDark ? colors.outline : colors.border },
+          ],
         ]}
       >
         <Icon name={icon} size={22} color={foreground} />
@@ -54,7 +57,7 @@ const IconButton = ({
 const styles = StyleSheet.create({
   touchArea: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, padding: 2 },
   circle: { flex: 1, alignItems: "center", justifyContent: "center", borderRadius: RADII.pill },
-  floating: { boxShadow: SHADOWS.floating },
+  floating: { borderWidth: 1, boxShadow: SHADOWS.floating },
   disabled: { opacity: 0.4 },
 });
 

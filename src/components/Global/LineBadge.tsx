@@ -17,7 +17,7 @@ const LineBadge = ({ lineId, name, mode }: LineBadgeProps) => {
   return (
     <View style={[styles.badge, { backgroundColor: lineColor, borderColor }]}>
       <AppText variant="badge" numberOfLines={1} style={{ color: getLineTextColor(lineColor) }}>
-        {name.replace(/ line$/i, "")}
+        {name}
       </AppText>
     </View>
   );

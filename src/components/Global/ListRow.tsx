@@ -4,6 +4,9 @@ import { SPACING, type ColorName } from "../../constants/theme";
 import AppText from "./AppText";
 import Touchable from "./Touchable";
 
+/** The touch target extends this far to the left, over `leading`. */
+const LEADING_WIDTH = 48;
+
 interface ListRowProps {
   title: string;
   titleColor?: ColorName;
@@ -19,7 +22,7 @@ interface ListRowProps {
   control?: ReactNode;
   onPress?: () => void;
   isDisabled?: boolean;
-  /** Defaults to the overline, title and subtitle. */
+  /** Defaults to the overline, title and subtitle. It must contain the visible text, in order. */
   accessibilityLabel?: string;
   accessibilityHint?: string;
 }
@@ -40,7 +43,6 @@ const ListRow = ({
 }: ListRowProps) => {
   const content = (
     <>
-      {leading}
       <View style={styles.text}>
         {overline ? (
           <AppText variant="caption" color="secondaryText">
@@ -62,13 +64,15 @@ const ListRow = ({
   );
   return (
     <View style={styles.row}>
+      {/* An avatar's initial must not be part of the button's visible label (WCAG 2.5.3). */}
+      <View style={styles.leading}>{leading}</View>
       {onPress ? (
         <Touchable
           onPress={onPress}
           disabled={isDisabled}
           aria-label={accessibilityLabel}
           accessibilityHint={accessibilityHint}
-          style={styles.content}
+          style={[styles.content, styles.button]}
         >
           {content}
         </Touchable>
@@ -92,6 +96,8 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingVertical: SPACING.md,
   },
+  leading: { marginRight: SPACING.sm },
+  button: { marginLeft: -LEADING_WIDTH, paddingLeft: LEADING_WIDTH },
   text: { flex: 1 },
 });
 

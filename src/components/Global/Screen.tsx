@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SPACING } from "../../constants/theme";
 import { createThemedStyles } from "../../hooks/Global/useTheme";
 import ContentColumn from "./ContentColumn";
+import ScrollFade from "./ScrollFade";
 
 interface ScreenProps {
   header: ReactNode;
@@ -29,7 +30,12 @@ const Screen = ({ header, children, footer, scrollRef }: ScreenProps) => {
       >
         <ContentColumn style={styles.content}>{children}</ContentColumn>
       </ScrollView>
-      {footer && <ContentColumn style={[styles.footer, bottomPadding]}>{footer}</ContentColumn>}
+      {footer && (
+        <ContentColumn style={[styles.footer, bottomPadding]}>
+          <ScrollFade />
+          {footer}
+        </ContentColumn>
+      )}
     </KeyboardAvoidingView>
   );
 };

@@ -56,7 +56,7 @@ const SegmentedControl = <Value extends string>({
   );
 };
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, isDark }) => ({
   track: {
     flexDirection: "row",
     padding: TRACK_PADDING,
@@ -73,7 +73,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
     padding: SPACING.xs,
     borderRadius: RADII.control,
   },
-  selectedSegment: { backgroundColor: colors.surface, boxShadow: SHADOWS.card },
+  selectedSegment: {
+    backgroundColor: isDark ? colors.primaryTint : colors.surface,
+    // A shadow is invisible on the dark track.
+    boxShadow: isDark ? `0 0 0 1px ${colors.primary}` : SHADOWS.card,
+  },
   label: { flexShrink: 1, textAlign: "center" },
 }));
 

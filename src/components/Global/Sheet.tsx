@@ -1,10 +1,10 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { useRef, type ReactNode } from "react";
-import { Modal, View } from "react-native";
+import { Modal, useWindowDimensions, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { ReduceMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { RADII, SPACING } from "../../constants/theme";
+import { MAX_CONTENT_WIDTH, RADII, SPACING } from "../../constants/theme";
 import { useIsMotionEnabled } from "../../hooks/Global/useDeviceStatus";
 import { createThemedStyles } from "../../hooks/Global/useTheme";
 import AppText from "./AppText";
@@ -24,8 +24,10 @@ interface SheetProps {
 const Sheet = ({ title, onClose, children, isDraggable = true }: SheetProps) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
   const isMotionEnabled = useIsMotionEnabled();
   const sheetRef = useRef<BottomSheet>(null);
+  const maxWidth = MAX_CONTENT_WIDTH + 2 * (SPACING.lg + Math.max(insets.left, insets.right));
   const handleClose = () => (isMotionEnabled ? sheetRef.current?.close() : onClose());
 
   return (
@@ -40,6 +42,7 @@ const Sheet = ({ title, onClose, children, isDraggable = true }: SheetProps) => 
       <GestureHandlerRootView>
         <BottomSheet
           ref={sheetRef}
+          style={{ marginHorizontal: Math.max(0, width - maxWidth) / 2 }}
           enablePanDownToClose
           enableContentPanningGesture={isDraggable}
           onClose={onClose}
@@ -75,6 +78,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
   background: {
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
+    // In the dark theme, the backdrop alone does not show the edge.
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.border,
     backgroundColor: colors.background,
   },
   content: { gap: SPACING.lg, paddingTop: SPACING.sm },

@@ -8,6 +8,8 @@ interface TextButtonProps {
   onPress: () => void;
   accessibilityLabel?: string;
   color?: ColorName;
+  /** Sets the button apart from text of a similar colour beside it. */
+  isUnderlined?: boolean;
 }
 
 const TextButton = ({
@@ -15,9 +17,10 @@ const TextButton = ({
   onPress,
   accessibilityLabel = label,
   color = "primaryText",
+  isUnderlined,
 }: TextButtonProps) => (
   <Touchable onPress={onPress} aria-label={accessibilityLabel} style={styles.button}>
-    <AppText variant="captionStrong" color={color}>
+    <AppText variant="captionStrong" color={color} style={isUnderlined && styles.underlined}>
       {label}
     </AppText>
   </Touchable>
@@ -31,6 +34,7 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     paddingHorizontal: SPACING.xs,
   },
+  underlined: { textDecorationLine: "underline" },
 });
 
 export default TextButton;

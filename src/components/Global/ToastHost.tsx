@@ -41,7 +41,9 @@ const ToastHost = () => {
           <AppText variant="bodyStrong" color="surface" style={styles.message}>
             {message}
           </AppText>
-          {onUndo && <TextButton label="Undo" color="primaryTint" onPress={handleUndo} />}
+          {onUndo && (
+            <TextButton label="Undo" color="primaryTint" isUnderlined onPress={handleUndo} />
+          )}
         </FadeIn>
       </ContentColumn>
     </View>

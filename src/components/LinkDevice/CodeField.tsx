@@ -54,6 +54,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
     color: colors.text,
     textAlign: "center",
+    outlineStyle: "solid",
+    outlineWidth: 0,
   },
   compactText: { ...TYPOGRAPHY.code, fontSize: TYPOGRAPHY.heading.fontSize },
   invalid: { borderColor: colors.danger },

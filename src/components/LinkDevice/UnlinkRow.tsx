@@ -14,7 +14,7 @@ const UnlinkRow = () => {
     setIsConfirming(false);
     const message = await syncEngine.unlinkDevice().then(
       () => "This device is unlinked",
-      () => "Couldn't unlink this device. Try again.",
+      () => "Couldn’t unlink this device. Try again.",
     );
     toastStore.getState().showToast({ message });
   };

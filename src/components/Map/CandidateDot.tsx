@@ -14,7 +14,12 @@ const CandidateDot = ({ isChecked }: CandidateDotProps) => {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   dot: { borderRadius: RADII.pill, borderWidth: 1.5 },
-  unchecked: { width: 9, height: 9, borderColor: colors.outline, backgroundColor: colors.surface },
+  unchecked: {
+    width: 9,
+    height: 9,
+    borderColor: colors.secondaryText,
+    backgroundColor: colors.surface,
+  },
   checked: { width: 12, height: 12, borderColor: colors.onFill, backgroundColor: colors.primary },
 }));
 

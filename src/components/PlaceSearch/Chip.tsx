@@ -13,6 +13,8 @@ interface ChipProps {
   accessibilityLabel?: string;
   isLoading?: boolean;
   isSelected?: boolean;
+  /** A place that is not saved yet has a dashed outline. */
+  isUnset?: boolean;
 }
 
 const Chip = ({
@@ -22,6 +24,7 @@ const Chip = ({
   accessibilityLabel = label,
   isLoading = false,
   isSelected = false,
+  isUnset = false,
 }: ChipProps) => {
   const styles = useStyles();
   const { isCompact } = useLayout();
@@ -32,7 +35,7 @@ const Chip = ({
       disabled={isLoading}
       aria-label={accessibilityLabel}
       aria-busy={isLoading}
-      style={[styles.chip, isSelected && styles.selectedChip]}
+      style={[styles.chip, isUnset && styles.unsetChip, isSelected && styles.selectedChip]}
     >
       {!isCompact && glyph}
       <AppText variant="captionStrong" maxFontSizeMultiplier={1.4}>
@@ -52,8 +55,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADII.pill,
     borderWidth: 1,
     borderColor: colors.border,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.background,
   },
+  unsetChip: { borderStyle: "dashed", borderColor: colors.outline },
   selectedChip: { borderColor: colors.primaryText, backgroundColor: colors.primaryTint },
 }));
 

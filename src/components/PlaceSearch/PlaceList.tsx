@@ -17,7 +17,7 @@ const PlaceList = ({ results, onSelect }: PlaceListProps) => {
     return (
       <>
         <Banner message="Couldn’t search places" action={{ label: "Retry", onPress: retry }} />
-        <RecentPlaces onSelect={onSelect} />
+        <RecentPlaces onSelect={onSelect} hasSearchFailed />
       </>
     );
   }

@@ -10,23 +10,24 @@ import Section from "../Global/Section";
 
 interface RecentPlacesProps {
   onSelect: (place: Place) => void;
+  hasSearchFailed?: boolean;
 }
 
-const RecentPlaces = ({ onSelect }: RecentPlacesProps) => {
+const RecentPlaces = ({ onSelect, hasSearchFailed = false }: RecentPlacesProps) => {
   const places = useRecentPlaces();
   const isOnline = useIsOnline();
 
   if (places.length === 0) {
-    return isOnline ? (
+    return isOnline && !hasSearchFailed ? (
       <EmptyState
         illustration={<IconCircle icon="location" size={72} />}
         title="Anywhere in or around London"
-        message="Type a station, a street, a postcode or a landmark."
+        message="Type the name of a station, street or landmark, or a postcode."
       />
     ) : (
       <EmptyState
         illustration={<IconCircle icon="cloud-offline" size={72} />}
-        title="Search needs a connection"
+        title={isOnline ? "Search isn’t responding" : "Search needs a connection"}
         message="Saved places and your current location still work."
       />
     );

@@ -35,6 +35,7 @@ const SavedPlaceChips = ({ pendingId, onSelect, onPressUnset }: SavedPlaceChipsP
         label={label}
         accessibilityLabel={`Set ${label}`}
         icon="add-circle-outline"
+        isUnset
         isSelected={id === pendingId}
         onPress={() => onPressUnset(id)}
       />

@@ -13,25 +13,30 @@ interface StationRowProps {
   onPress: () => void;
 }
 
-const StationRow = ({ station: { name, lines }, onPress }: StationRowProps) => (
-  <ListRow
-    title={name}
-    leading={<IconCircle icon={lines.some(({ mode }) => mode === "tube") ? "subway" : "train"} />}
-    onPress={onPress}
-    accessibilityLabel={[name, "station", ...lines.map((line) => line.name)].join(", ")}
-  >
-    <View style={styles.lines}>
-      {lines.slice(0, MAX_BADGE_COUNT).map((line) => (
-        <LineBadge key={line.id} lineId={line.id} name={line.name} mode={line.mode} />
-      ))}
-      {lines.length > MAX_BADGE_COUNT && (
-        <AppText variant="caption" color="secondaryText">
-          +{lines.length - MAX_BADGE_COUNT}
-        </AppText>
-      )}
-    </View>
-  </ListRow>
-);
+const StationRow = ({ station: { name, lines }, onPress }: StationRowProps) => {
+  const shownLines = lines.slice(0, MAX_BADGE_COUNT);
+  const moreText = lines.length > MAX_BADGE_COUNT && `+${lines.length - MAX_BADGE_COUNT} more`;
+  const spokenParts = [name, ...shownLines.map((line) => line.name), moreText, "station"];
+  return (
+    <ListRow
+      title={name}
+      leading={<IconCircle icon={lines.some(({ mode }) => mode === "tube") ? "subway" : "train"} />}
+      onPress={onPress}
+      accessibilityLabel={spokenParts.filter(Boolean).join(", ")}
+    >
+      <View style={styles.lines}>
+        {shownLines.map((line) => (
+          <LineBadge key={line.id} lineId={line.id} name={line.name} mode={line.mode} />
+        ))}
+        {moreText && (
+          <AppText variant="caption" color="secondaryText">
+            {moreText}
+          </AppText>
+        )}
+      </View>
+    </ListRow>
+  );
+};
 
 const styles = StyleSheet.create({
   lines: {

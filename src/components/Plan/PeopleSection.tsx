@@ -23,6 +23,7 @@ const PeopleSection = () => {
   const defaultMode = useStore(settingsStore, (state) => state.defaultMode);
   const { people } = draft;
   const isFull = people.length >= MAX_PERSON_COUNT;
+  const countText = `${people.length} of ${MAX_PERSON_COUNT}`;
   const addColor = isFull ? "secondaryText" : "primaryText";
 
   const offerUndo = (message: string) =>
@@ -75,9 +76,10 @@ const PeopleSection = () => {
           }
           trailing={
             <AppText variant="caption" color="secondaryText" isTabular>
-              {people.length} of {MAX_PERSON_COUNT}
+              {countText}
             </AppText>
           }
+          accessibilityLabel={`Add a person, ${countText}`}
           onPress={handleAdd}
           isDisabled={isFull}
         />

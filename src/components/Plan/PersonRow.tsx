@@ -25,7 +25,11 @@ const PersonRow = ({ person, personIndex, onPress, onRemove }: PersonRowProps) =
   const mode = TRAVEL_MODES[person.mode];
   const title = place ? getPlaceLabel(place) : "Add a starting point";
   const accessLabels = listAccessLabels(person);
-  const isTooFar = place !== null && !isInServiceArea(place);
+  const accessBadge =
+    accessLabels.length > 1 ? `${accessLabels.length} access needs` : accessLabels[0];
+  const distanceBadge = place && !isInServiceArea(place) ? "Too far" : undefined;
+  const accessDetails = accessLabels.length > 1 ? accessLabels : [];
+  const spokenParts = [label, title, distanceBadge, accessBadge, ...accessDetails, mode.label];
 
   return (
     <ListRow
@@ -52,22 +56,13 @@ const PersonRow = ({ person, personIndex, onPress, onRemove }: PersonRowProps) =
         )
       }
       onPress={onPress}
-      accessibilityLabel={[label, title, mode.label, ...accessLabels].join(", ")}
+      accessibilityLabel={spokenParts.filter(Boolean).join(", ")}
       accessibilityHint="Edits this person"
     >
-      {(isTooFar || accessLabels.length > 0) && (
+      {(distanceBadge ?? accessBadge) && (
         <View style={styles.badges}>
-          {isTooFar && <Badge tone="warning" icon="alert-circle" label="Too far" />}
-          {accessLabels.length > 0 && (
-            <Badge
-              icon="accessibility"
-              label={
-                accessLabels.length > 1
-                  ? `${accessLabels.length} access needs`
-                  : accessLabels.join()
-              }
-            />
-          )}
+          {distanceBadge && <Badge tone="warning" icon="alert-circle" label={distanceBadge} />}
+          {accessBadge && <Badge icon="accessibility" label={accessBadge} />}
         </View>
       )}
     </ListRow>

@@ -17,7 +17,7 @@ const ActionBar = ({ onOpenDirections, onShare }: ActionBarProps) => {
   const { bottom } = useSafeAreaInsets();
   const { isCompact } = useLayout();
   return (
-    <View style={[styles.bar, { paddingBottom: Math.max(bottom, SPACING.md) }]}>
+    <View style={[styles.bar, { paddingBottom: bottom + SPACING.md }]}>
       <ContentColumn style={styles.row}>
         <Button
           label="Open directions"

@@ -31,7 +31,7 @@ function listFigures({ enRoute, routes, totalMinutes, balance }: MeetingResult) 
   const arrivalTime = formatClockTime(getLastArrivalMs(routes));
   if (enRoute) {
     return [
-      { value: formatMinutes(enRoute.detourMinutes), label: "your detour" },
+      { value: formatMinutes(enRoute.detourMinutes), label: "detour" },
       { value: formatMinutes(routes[1]?.minutes ?? 0), label: "their trip" },
       { value: arrivalTime, label: "both there" },
     ];

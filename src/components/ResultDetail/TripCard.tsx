@@ -66,7 +66,7 @@ const TripCard = ({ trip, timing }: TripCardProps) => {
 const styles = StyleSheet.create({
   card: { gap: SPACING.md },
   compactCard: { paddingHorizontal: SPACING.md },
-  header: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
+  header: { flexDirection: "row", alignItems: "flex-start", gap: SPACING.md },
   summary: { flex: 1 },
   titleRow: {
     flexDirection: "row",

@@ -60,6 +60,7 @@ const PersonBars = ({ personTimes, scaleMinutes }: PersonBarsProps) => {
                   {leaveBy && (
                     <AppText
                       variant="caption"
+                      color="secondaryText"
                       isTabular
                       style={[styles.figure, { minWidth: LEAVE_BY_WIDTH * fontScale }]}
                     >

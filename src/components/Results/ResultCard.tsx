@@ -29,7 +29,10 @@ interface ResultCardProps {
   onPress: () => void;
 }
 
-/** A chart of one result, covered by a button whose label says the same in one sentence. */
+/**
+ * A chart of one result, covered by a button whose label says the same in one sentence. Inside the
+ * button, the chart's text would have to appear verbatim in that label (WCAG 2.5.3).
+ */
 const ResultCard = ({ result, plan, scaleMinutes, isHighlighted, onPress }: ResultCardProps) => {
   const styles = useStyles();
   const { colors } = useTheme();

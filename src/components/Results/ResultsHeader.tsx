@@ -29,6 +29,7 @@ const ResultsHeader = ({ search, onHelpPress }: ResultsHeaderProps) => {
   const checkedMs = Date.parse(search.checkedAt);
   const isStale = nowMs - checkedMs >= MAX_FRESH_AGE_MS;
   const hasTimePassed = plan.time !== null && Date.parse(plan.time) <= nowMs;
+  const checkedTime = formatTimeWithDay(checkedMs, nowMs);
   const canCheckAgain = isOnline && !hasTimePassed && failedCount === 0;
 
   return (
@@ -52,7 +53,7 @@ const ResultsHeader = ({ search, onHelpPress }: ResultsHeaderProps) => {
         <Banner
           tone="neutral"
           icon={isOnline ? "time" : "cloud-offline"}
-          message={`Checked at ${formatTimeWithDay(checkedMs, nowMs)}`}
+          message={`${isOnline ? "Checked" : "No connection – checked"} at ${checkedTime}`}
           action={canCheckAgain ? { label: "Check again", onPress: searchAgain } : undefined}
         />
       )}

@@ -45,7 +45,8 @@ const SavedPlaceRow = ({ id }: SavedPlaceRowProps) => {
         subtitle={place?.name ?? "Not set"}
         leading={<IconCircle icon={SAVED_PLACE_ICONS[id]} />}
         trailing={place ? <Chevron /> : <Badge label="Add" />}
-        accessibilityHint={place ? `Change or clear ${label}` : `Set ${label}`}
+        accessibilityLabel={`${label}, ${place?.name ?? "Not set, Add"}`}
+        accessibilityHint={place ? `Change or clear ${label}` : undefined}
         onPress={place ? () => setIsSheetOpen(true) : openPlaceSearch}
       />
       {isSheetOpen && place && (

@@ -25,7 +25,7 @@ const SavedPlaceSheet = ({ place, onChange, onClear, onClose }: SavedPlaceSheetP
         <ListRow
           title={place.name}
           subtitle={isLinked ? "Changes apply to all your linked devices" : "Available offline"}
-          leading={<IconCircle icon={place.stopId ? "train" : "location"} />}
+          leading={<IconCircle icon={place.stopId ? "subway" : "location"} />}
         />
       </RowGroup>
       <View style={styles.buttons}>

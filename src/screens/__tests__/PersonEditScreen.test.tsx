@@ -39,6 +39,20 @@ describe("PersonEditScreen", () => {
     expect(screen.getByText("Step-free")).toBeOnTheScreen();
   });
 
+  it("toggles a switch when its text is pressed", () => {
+    fireEvent.press(screen.getByText("Avoid stairs", { includeHiddenElements: true }));
+
+    expect(screen.getByRole("switch", { name: "Avoid stairs" })).toBeChecked();
+  });
+
+  it("names each access need in the row's label on Plan", async () => {
+    turnOn("Step-free");
+    turnOn("Avoid stairs");
+    await pressButton("Done");
+
+    expect(getButton(/, 2 access needs, Step-free, Avoid stairs,/)).toBeOnTheScreen();
+  });
+
   it("hides the access switches for a driver", async () => {
     await pressRadio("Drive");
 

@@ -75,7 +75,7 @@ describe("PlaceSearchScreen text search", () => {
     await typeQuery("brixton");
 
     expect(screen.getByText("Addresses couldn’t be searched just now")).toBeOnTheScreen();
-    expect(getButton(/^Brixton, station/)).toBeOnTheScreen();
+    expect(getButton(/^Brixton, .*station$/)).toBeOnTheScreen();
   });
 
   it("says that nothing matches", async () => {
@@ -94,7 +94,7 @@ describe("PlaceSearchScreen text search", () => {
     await pressButton("Retry");
     await advanceTime(10);
 
-    expect(getButton(/^Brixton, station/)).toBeOnTheScreen();
+    expect(getButton(/^Brixton, .*station$/)).toBeOnTheScreen();
   });
 
   it("shows the offline message and sends no request", async () => {
@@ -162,7 +162,7 @@ describe("PlaceSearchScreen current location", () => {
 
     await pressCurrentLocation();
     await typeQuery("brixton");
-    await pressButton(/^Brixton, station/);
+    await pressButton(/^Brixton, .*station$/);
     await advanceTime(2000);
 
     expect(getButton(/^Starting from, Brixton/)).toBeOnTheScreen();
@@ -173,7 +173,7 @@ describe("PlaceSearchScreen saved places", () => {
   async function setHomeFromChip() {
     await pressButton("Set Home");
     await typeQuery("brixton");
-    await pressButton(/^Brixton, station/);
+    await pressButton(/^Brixton, .*station$/);
   }
 
   it("saves an unset Home from its chip and uses it", async () => {

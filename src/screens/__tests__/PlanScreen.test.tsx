@@ -21,7 +21,7 @@ async function chooseStation(label, stationName) {
   await pressButton(new RegExp(`^${label},`));
   await pressButton(/^Starting from/);
   await typeQuery(stationName);
-  await pressButton(new RegExp(`^${stationName}, station`));
+  await pressButton(new RegExp(`^${stationName}, .*station$`));
   await pressButton("Done");
 }
 
@@ -46,7 +46,7 @@ describe("PlanScreen", () => {
   it("acceptance 2: the add control is disabled with five people", async () => {
     await renderPeople(createPeople(5));
 
-    expect(getButton("Add a person")).toBeDisabled();
+    expect(getButton(/^Add a person/)).toBeDisabled();
   });
 
   it("acceptance 2: the remove controls are hidden with two people", async () => {
@@ -60,7 +60,7 @@ describe("PlanScreen", () => {
   it("opens the person that was just added", async () => {
     await renderApp();
 
-    await pressButton("Add a person");
+    await pressButton(/^Add a person/);
 
     expect(screen.getByRole("heading", { name: "Person 3" })).toBeOnTheScreen();
   });

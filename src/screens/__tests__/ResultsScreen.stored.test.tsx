@@ -63,7 +63,7 @@ describe("a partly checked search", () => {
     await app.setOnline(false);
     await pressButton("Retry");
 
-    expect(screen.getByText(/^No connection/)).toBeOnTheScreen();
+    expect(screen.getByText(/^No connection – go online/)).toBeOnTheScreen();
     expect(listResultButtons()).toHaveLength(4);
   });
 });
@@ -74,7 +74,7 @@ describe("stored results", () => {
     await app.setOnline(false);
 
     expect(listResultButtons()).toHaveLength(5);
-    expect(screen.getByText("Checked at 17:00")).toBeOnTheScreen();
+    expect(screen.getByText("No connection – checked at 17:00")).toBeOnTheScreen();
     expect(screen.queryByRole("button", { name: "Check again" })).toBeNull();
     expect(app.journeyClient.fetchRoute).not.toHaveBeenCalled();
   });

@@ -86,7 +86,7 @@ describe("a repeated search", () => {
     await pressButton(/^Add a person/);
     await pressButton(/^Starting from/);
     await typeQuery("Brixton");
-    await pressButton(/^Brixton, station/);
+    await pressButton(/^Brixton, .*station$/);
     await pressButton("Done");
     await pressButton("Find meeting points");
   }

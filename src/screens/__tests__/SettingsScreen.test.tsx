@@ -17,7 +17,7 @@ async function clearHome() {
 describe("saved places", () => {
   it("sets Work from Place Search", async () => {
     await openSettings();
-    await pressButton("Work, Not set");
+    await pressButton("Work, Not set, Add");
     await pickPlace("Stratford");
     expect(getButton("Work, Stratford")).toBeOnTheScreen();
   });
@@ -33,7 +33,7 @@ describe("saved places", () => {
   it("clears Home", async () => {
     await openSettings({ storedRecords: createStoredHome() });
     await clearHome();
-    expect(getButton("Home, Not set")).toBeOnTheScreen();
+    expect(getButton("Home, Not set, Add")).toBeOnTheScreen();
   });
 
   it("restores a cleared Home on Undo", async () => {

@@ -91,7 +91,7 @@ describe("recent plans", () => {
     await pressButton(/^Starting from/);
     await pressButton("Set Home");
     await typeQuery("brixton");
-    await pressButton(/^Brixton, station/);
+    await pressButton(/^Brixton, .*station$/);
     await pressButton("Done");
 
     await pressButton(/^Results for/);
