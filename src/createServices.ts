@@ -71,9 +71,9 @@ export function startServices(services: Services): () => void {
     planStore.subscribe(withdrawUndo),
     services.recentPlansStore.subscribe(withdrawUndo),
     deviceStore.subscribe(({ isInForeground }, previous) => {
-      if (isInForeground !== previous.isInForeground) {
-        searchStore.getState().setPaused(!isInForeground);
-      }
+      if (isInForeground === previous.isInForeground) return;
+      if (isInForeground) searchStore.getState().resumeSearch();
+      else searchStore.getState().pauseSearch();
     }),
     savedPlacesStore.subscribe(({ places }, previous) => {
       if (places !== previous.places) planStore.getState().applySavedPlaces(places);

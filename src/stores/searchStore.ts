@@ -1,6 +1,7 @@
 import {
   createSearch,
   formatIsoTime,
+  MINUTE_MS,
   type CompletedSearch,
   type JourneyClient,
   type Place,
@@ -8,6 +9,9 @@ import {
   type SearchRun,
 } from "@evenway/core";
 import { createStore } from "zustand";
+
+/** After a longer pause, the routes of a "now" search would depart in the past. */
+const MAX_PAUSE_MS = 2 * MINUTE_MS;
 
 interface SearchStoreDependencies {
   client: JourneyClient;
@@ -21,7 +25,9 @@ interface SearchState {
   startSearch: (plan: Plan) => void;
   cancelSearch: () => void;
   retrySearch: () => void;
-  setPaused: (isPaused: boolean) => void;
+  pauseSearch: () => void;
+  /** Continues the search, or starts it again if its departure time is out of date. */
+  resumeSearch: () => void;
 }
 
 function summarizeRun({ plan, results, total, failedCount }: SearchRun): CompletedSearch {
@@ -34,10 +40,15 @@ function summarizeRun({ plan, results, total, failedCount }: SearchRun): Complet
   };
 }
 
+function isRunningForNow({ state, plan }: SearchRun): boolean {
+  return plan.timing === "now" && ["locating", "listing", "routing"].includes(state);
+}
+
 export function createSearchStore({ client, locate, onComplete }: SearchStoreDependencies) {
   let search: ReturnType<typeof createSearch> | null = null;
+  let pausedAtMs = Infinity;
 
-  return createStore<SearchState>((set) => ({
+  return createStore<SearchState>((set, get) => ({
     run: null,
     startSearch: (plan) => {
       search?.cancel();
@@ -49,6 +60,15 @@ export function createSearchStore({ client, locate, onComplete }: SearchStoreDep
     },
     cancelSearch: () => search?.cancel(),
     retrySearch: () => search?.retry(),
-    setPaused: (isPaused) => (isPaused ? search?.pause() : search?.resume()),
+    pauseSearch: () => {
+      pausedAtMs = Date.now();
+      search?.pause();
+    },
+    resumeSearch: () => {
+      const { run, startSearch } = get();
+      const isOutdated = Date.now() - pausedAtMs > MAX_PAUSE_MS;
+      if (isOutdated && run && isRunningForNow(run)) startSearch(run.plan);
+      else search?.resume();
+    },
   }));
 }
