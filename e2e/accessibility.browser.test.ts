@@ -22,23 +22,21 @@ async function listAxeViolations(page, rules?) {
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 160)}`));
 }
 
-function listAnimations(page) {
-  return page.evaluate(() =>
-    document
-      .getAnimations()
-      .filter((animation) => animation instanceof CSSAnimation)
-      .map(({ animationName }) => `Animation under reduce-motion: ${animationName}`),
-  );
+function recordAnimations() {
+  window.animationNames = [];
+  window.addEventListener("animationstart", (event) => {
+    window.animationNames.push(event.animationName);
+  });
 }
 
 async function listProblems(page) {
-  const animations = await listAnimations(page);
   await setColorScheme(page, "dark");
   // The scheme changes only colours, so the other rules need one run.
   const darkViolations = await listAxeViolations(page, ["color-contrast"]);
   await setColorScheme(page, "light");
+  const animationNames = await page.evaluate(() => window.animationNames.splice(0));
   return [
-    ...animations,
+    ...animationNames.map((name) => `Animation under reduce-motion: ${name}`),
     ...darkViolations.map((violation) => `In dark, ${violation}`),
     ...(await listAxeViolations(page)),
     ...(await page.evaluate(findLayoutProblems, MIN_TOUCH_SIZE)),
@@ -50,6 +48,7 @@ test.each(FLOWS)(
   async ({ options, states }) => {
     const page = await openApp({ ...options, viewport: VIEWPORT, reducedMotion: "reduce" });
     await page.addScriptTag({ content: axe.source });
+    await page.evaluate(recordAnimations);
 
     const problems = [];
     for (const [stateName, reachState] of Object.entries(states)) {

@@ -7,7 +7,7 @@ const SCREENS = [
   { stateName: "searching-progress", scheme: "light" },
   { stateName: "results-ranked", scheme: "light" },
   { stateName: "detail-live", scheme: "light" },
-  { stateName: "detail-share-sheet", scheme: "dark" },
+  { stateName: "person-filled", scheme: "dark" },
 ];
 
 export const OVERVIEW_STATE_NAMES = SCREENS.map(({ stateName }) => stateName);

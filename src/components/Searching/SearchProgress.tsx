@@ -54,7 +54,7 @@ const SearchProgress = ({ run, onCancel }: SearchProgressProps) => {
 const styles = StyleSheet.create({
   content: { gap: SPACING.lg, padding: 20, paddingBottom: SPACING.sm },
   steps: { gap: SPACING.sm },
-  footer: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+  footer: { paddingHorizontal: 20, paddingTop: SPACING.sm },
 });
 
 export default SearchProgress;
