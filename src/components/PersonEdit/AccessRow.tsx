@@ -23,6 +23,7 @@ const AccessRow = ({ title, subtitle, icon, isOn, onChange }: AccessRowProps) =>
       </Touchable>
       <View>
         <Switch
+          accessible
           aria-label={title}
           accessibilityHint={subtitle}
           value={isOn}

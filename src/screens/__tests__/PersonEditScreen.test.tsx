@@ -39,10 +39,11 @@ describe("PersonEditScreen", () => {
     expect(screen.getByText("Step-free")).toBeOnTheScreen();
   });
 
-  it("toggles a switch when its text is pressed", () => {
+  it("toggles a switch when its text is pressed", async () => {
     fireEvent.press(screen.getByText("Avoid stairs", { includeHiddenElements: true }));
+    await pressButton("Done");
 
-    expect(screen.getByRole("switch", { name: "Avoid stairs" })).toBeChecked();
+    expect(getButton(/^Person 1, Ealing Broadway, Avoid stairs/)).toBeOnTheScreen();
   });
 
   it("names each access need in the row's label on Plan", async () => {

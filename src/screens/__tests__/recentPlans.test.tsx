@@ -46,7 +46,7 @@ describe("recent plans", () => {
     await pressButton(/^Results for/);
 
     expect(screen.getByRole("heading", { name: "Fairest places" })).toBeOnTheScreen();
-    expect(screen.getByText(/Checked at 17:00/)).toBeOnTheScreen();
+    expect(screen.getByText("No connection – checked at 17:00")).toBeOnTheScreen();
   });
 
   it("asks for a new time if the reused time has passed", async () => {
