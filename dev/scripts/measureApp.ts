@@ -37,7 +37,7 @@ async function measureTyping(page: Page): Promise<number> {
   await page.getByRole("button", { name: "Starting from" }).click();
   const startMs = await page.getByRole("searchbox").evaluate(() => performance.now());
   await page.keyboard.insertText("strat");
-  const endMs = await waitForSelector(page, '[aria-label^="Stratford, station"]');
+  const endMs = await waitForSelector(page, '[aria-label^="Stratford, "][aria-label$="station"]');
   await page.getByRole("button", { name: "Back" }).click();
   await page.getByRole("button", { name: "Done" }).click();
   return endMs - startMs;

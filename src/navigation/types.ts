@@ -5,7 +5,7 @@ import type {
   NativeStackScreenProps,
 } from "@react-navigation/native-stack";
 
-export type PlaceSearchTarget =
+type PlaceSearchTarget =
   { kind: "person"; personId: string } | { kind: "savedPlace"; id: SavedPlaceId };
 
 export type TabParamList = {

@@ -1,3 +1,4 @@
+import { useEffect } from "react";
 import { useStore } from "zustand";
 import Avatar from "../components/Global/Avatar";
 import Button from "../components/Global/Button";
@@ -18,7 +19,12 @@ const PersonEditScreen = ({ navigation, route }: RootScreenProps<"PersonEdit">) 
   const { draft, updatePerson } = useStore(useServices().planStore);
   const personIndex = draft.people.findIndex(({ id }) => id === personId);
   const person = draft.people[personIndex];
-  // A link can replace the draft while this screen is closing.
+
+  useEffect(() => {
+    // Undo can replace the draft while this screen is open.
+    if (!person && navigation.isFocused()) navigation.goBack();
+  }, [person, navigation]);
+
   if (!person) return null;
 
   return (

@@ -8,7 +8,7 @@ const PlaceSearchScreen = ({ navigation, route }: RootScreenProps<"PlaceSearch">
   const { target } = route.params;
 
   const handleSelect = (place: Place) => {
-    // A second tap or a late position can arrive while this screen is closing.
+    // A late position can arrive while this screen is closing.
     if (!navigation.isFocused()) return;
     if (target.kind === "person") planStore.getState().updatePerson(target.personId, { place });
     navigation.goBack();

@@ -113,4 +113,3 @@ export function createPlanStore(storage: KeyValueStorage) {
     ),
   );
 }
-export type PlanStore = ReturnType<typeof createPlanStore>;

@@ -20,8 +20,8 @@ import { advanceTime, renderApp } from "./renderApp";
 import { pressButton } from "./userActions";
 
 export const GREEN_PARK = CENTRAL_STATIONS.find(({ name }) => name === "Green Park");
-export const AMARA = createTestPerson("Amara", { name: "Acre Lane", lat: 51.461, lon: -0.121 });
-export const JON = createTestPerson("Jon", STRATFORD, { mode: "drive" });
+export const HOST = createTestPerson("Host", { name: "Acre Lane", lat: 51.461, lon: -0.121 });
+export const GUEST = createTestPerson("Guest", STRATFORD, { mode: "drive" });
 
 /** Walks for 4 minutes, waits for 3 and rides for 12, from `startMinute` after 17:00. */
 export function createTransitRoute(startMinute = 0, rideOverrides = {}) {
@@ -43,7 +43,7 @@ async function openFirstResult() {
 
 /** Opens a stored result at Green Park. `serviceMinutes` are the live services, after 17:00. */
 export async function openStoredResult({
-  people = [AMARA, JON],
+  people = [HOST, GUEST],
   routes = [createTransitRoute(), createDrivingRoute()],
   plan = {},
   enRoute = undefined,

@@ -11,6 +11,7 @@ import AppText from "./AppText";
 import ContentColumn from "./ContentColumn";
 import IconButton from "./IconButton";
 import SheetBackdrop from "./SheetBackdrop";
+import SheetBackground from "./SheetBackground";
 
 interface SheetProps {
   title: string;
@@ -51,13 +52,16 @@ const Sheet = ({ title, onClose, children, isDraggable = true }: SheetProps) => 
           backdropComponent={SheetBackdrop}
           // The default handle and background are "adjustable" controls with no value.
           handleComponent={null}
-          backgroundComponent={({ style }) => <View style={[style, styles.background]} />}
+          backgroundComponent={SheetBackground}
           accessible={false}
           accessibilityRole="none"
           accessibilityLabel={null}
         >
           <BottomSheetScrollView>
-            <ContentColumn style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}>
+            <ContentColumn
+              onAccessibilityEscape={handleClose}
+              style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
+            >
               <View style={[styles.handle, !isDraggable && styles.hidden]} />
               <View style={styles.heading}>
                 <AppText role="heading" variant="heading" color="primaryText" style={styles.title}>
@@ -75,15 +79,6 @@ const Sheet = ({ title, onClose, children, isDraggable = true }: SheetProps) => 
 };
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  background: {
-    borderTopLeftRadius: RADII.sheet,
-    borderTopRightRadius: RADII.sheet,
-    // In the dark theme, the backdrop alone does not show the edge.
-    borderWidth: 1,
-    borderBottomWidth: 0,
-    borderColor: colors.border,
-    backgroundColor: colors.background,
-  },
   content: { gap: SPACING.lg, paddingTop: SPACING.sm },
   handle: {
     width: 36,

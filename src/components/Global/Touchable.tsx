@@ -1,5 +1,8 @@
+import { NavigationContext } from "@react-navigation/native";
+import { use } from "react";
 import {
   Pressable,
+  type GestureResponderEvent,
   StyleSheet,
   type PressableProps,
   type StyleProp,
@@ -12,10 +15,18 @@ interface TouchableProps extends Omit<PressableProps, "style"> {
 }
 
 /** A `Pressable` with the app's press feedback. Its default role is "button". */
-const Touchable = ({ style, ...props }: TouchableProps) => {
+const Touchable = ({ style, onPress, ...props }: TouchableProps) => {
   const isMotionEnabled = useIsMotionEnabled();
+  const navigation = use(NavigationContext);
+
+  const handlePress = (event: GestureResponderEvent) => {
+    // The second tap of a double tap can land on a screen that is already leaving.
+    if (navigation?.isFocused() !== false) onPress?.(event);
+  };
+
   return (
     <Pressable
+      onPress={handlePress}
       role="button"
       style={({ pressed }) => [
         style,

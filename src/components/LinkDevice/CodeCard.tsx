@@ -13,7 +13,7 @@ interface CodeCardProps {
   remainingSeconds: number;
 }
 
-function formatCountdown(seconds: number): string {
+function formatMinutesAndSeconds(seconds: number): string {
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, "0")}`;
 }
 
@@ -43,7 +43,9 @@ const CodeCard = ({ code, remainingSeconds }: CodeCardProps) => {
         <View style={[styles.fill, { width: `${remainingPercent}%` }]} />
       </View>
       <AppText variant="captionStrong" color="secondaryText" isTabular style={styles.caption}>
-        {code ? `Works once · expires in ${formatCountdown(remainingSeconds)}` : "Getting a code…"}
+        {code
+          ? `Works once · expires in ${formatMinutesAndSeconds(remainingSeconds)}`
+          : "Getting a code…"}
       </AppText>
     </Card>
   );

@@ -10,7 +10,7 @@ import { getInitial, isDefaultLabel } from "../../utils/people";
 import CandidateDot from "./CandidateDot";
 import MapPin from "./MapPin";
 
-const Z_INDEXES = { uncheckedDot: 1, checkedDot: 2, planPin: 3, resultPin: 4, highlightedPin: 5 };
+const Z_INDEXES = { dot: 1, planPin: 2, resultPin: 3, highlightedPin: 4 };
 
 /** A pin for each starting point, and one for the destination of an en-route plan. */
 export function createPlanMarkers({ people, onwardDestination }: Plan): MapMarker[] {
@@ -51,7 +51,7 @@ export function createCandidateMarker(
     coordinates: candidate,
     appearanceKey: JSON.stringify({ isChecked, isDark }),
     view: <CandidateDot isChecked={isChecked} />,
-    zIndex: isChecked ? Z_INDEXES.checkedDot : Z_INDEXES.uncheckedDot,
+    zIndex: Z_INDEXES.dot,
   };
 }
 

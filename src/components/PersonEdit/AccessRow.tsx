@@ -24,7 +24,8 @@ const AccessRow = ({ title, subtitle, icon, isOn, onChange }: AccessRowProps) =>
       <View>
         <Switch
           accessible
-          aria-label={title}
+          // The native switch ignores `aria-label`.
+          accessibilityLabel={title}
           accessibilityHint={subtitle}
           value={isOn}
           onValueChange={onChange}

@@ -111,7 +111,16 @@ const PlacePicker = ({ onSelect, savedPlaceId, prompt, initialText = "" }: Place
       {currentLocation.errorCode && (
         <LocationErrorBanner code={currentLocation.errorCode} onRetry={handleLocate} />
       )}
-      {!isOnline && <Banner icon="cloud-offline" message="No connection – use Home/Work" />}
+      {!isOnline && (
+        <Banner
+          icon="cloud-offline"
+          message={
+            savedPlaceId
+              ? "No connection – use your current location"
+              : "No connection – use Home/Work"
+          }
+        />
+      )}
       <PlaceList results={results} onSelect={handleSelect} />
     </Screen>
   );

@@ -27,12 +27,11 @@ const TripCard = ({ trip, timing }: TripCardProps) => {
   const hasLegs = route.legs.length > 0;
   return (
     <Card testID={`trip-${trip.id}`} style={[styles.card, isCompact && styles.compactCard]}>
-      <View accessible style={styles.header}>
+      <View accessible role="heading" style={styles.header}>
         <Avatar label={person.label} personIndex={personIndex} />
         <View style={styles.summary}>
           <View style={styles.titleRow}>
             <AppText
-              role="heading"
               variant="cardTitle"
               style={[styles.title, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}
             >

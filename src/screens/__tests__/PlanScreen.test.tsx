@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
 import {
   BRIXTON,
@@ -63,6 +63,26 @@ describe("PlanScreen", () => {
     await pressButton(/^Add a person/);
 
     expect(screen.getByRole("heading", { name: "Person 3" })).toBeOnTheScreen();
+  });
+
+  it("adds one person on a double tap", async () => {
+    await renderApp();
+    await pressButton(/^Add a person/);
+
+    fireEvent.press(screen.getByLabelText(/^Add a person/, { includeHiddenElements: true }));
+    await pressButton("Done");
+
+    expect(getButton("Add a person, 3 of 5")).toBeOnTheScreen();
+  });
+
+  it("closes Person Edit when Undo removes its person", async () => {
+    await renderPeople(createPeople(2));
+    await pressButton("New plan");
+    await pressButton(/^Person 1,/);
+
+    await pressButton("Undo");
+
+    expect(getButton(/^Person 1, Ealing Broadway/)).toBeOnTheScreen();
   });
 
   it("renumbers default labels after a removal", async () => {

@@ -10,7 +10,7 @@ import { advanceTime } from "../../__tests__/support/renderApp";
 import { pressButton } from "../../__tests__/support/userActions";
 import * as useThemeModule from "../../hooks/Global/useTheme";
 
-/** Amara reaches the stop at 17:04 for the 17:07 service. */
+/** Host reaches the stop at 17:04 for the 17:07 service. */
 const SERVICE_MINUTES = [2, 6.7, 9];
 
 const openLiveResult = (options = {}) =>

@@ -2,9 +2,9 @@ import { screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import { createRoute } from "../../../core/src/journey/__tests__/routeFixtures";
 import {
-  AMARA,
+  HOST,
   createDrivingRoute,
-  JON,
+  GUEST,
   openStoredResult,
 } from "../../__tests__/support/openResultDetail";
 import { advanceTime } from "../../__tests__/support/renderApp";
@@ -43,7 +43,7 @@ describe("the directions sheet", () => {
     const app = await openStoredResult();
 
     await chooseApp("Google Maps");
-    await chooseStart("Jon");
+    await chooseStart("Guest");
 
     expect(readOpenedQuery(app)).toMatchObject({
       origin: "51.541,-0.004",
@@ -64,7 +64,7 @@ describe("the directions sheet", () => {
       const app = await openStoredResult({ plan: { timing, time } });
 
       await chooseApp("Citymapper");
-      await chooseStart("Amara");
+      await chooseStart("Host");
 
       expect(readOpenedQuery(app).arrival_time).toBe(expectedTime);
     },
@@ -75,7 +75,7 @@ describe("the directions sheet", () => {
 
     await chooseApp("Citymapper");
 
-    expect(getButton(/^Jon, Choose another app for driving/)).toBeDisabled();
+    expect(getButton(/^Guest, Choose another app for driving/)).toBeDisabled();
   });
 
   it("does not offer directions to a person who is already there", async () => {
@@ -83,11 +83,11 @@ describe("the directions sheet", () => {
 
     await chooseApp("Google Maps");
 
-    expect(getButton(/^Amara, Already there/)).toBeDisabled();
+    expect(getButton(/^Host, Already there/)).toBeDisabled();
   });
 
   it("reminds a person with access needs to set them in the app", async () => {
-    await openStoredResult({ people: [{ ...AMARA, stepFree: true }, JON] });
+    await openStoredResult({ people: [{ ...HOST, stepFree: true }, GUEST] });
 
     await chooseApp("Google Maps");
 
@@ -99,7 +99,7 @@ describe("the directions sheet", () => {
     links.openUrl.mockRejectedValue(new Error("No app opens the URL"));
 
     await chooseApp("Google Maps");
-    await chooseStart("Amara");
+    await chooseStart("Host");
     expect(screen.getByText("Couldn’t open Google Maps. Try another app.")).toBeOnTheScreen();
 
     await pressButton("Change app");
@@ -134,7 +134,7 @@ describe("the share sheet", () => {
     expect(text).toMatch(
       / https:\/\/www.google.com\/maps\/dir\/\?api=1&destination=51.507,-0.143$/,
     );
-    expect(text).not.toMatch(/Amara|Jon|Acre Lane|Stratford/);
+    expect(text).not.toMatch(/Host|Guest|Acre Lane|Stratford/);
   });
 
   it("stays open and reports a failure", async () => {

@@ -1,24 +1,25 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
+import RecentSection from "../../components/Plan/RecentSection";
 import { StatusBar } from "expo-status-bar";
 import { createRide, createRoute } from "../../../core/src/journey/__tests__/routeFixtures";
 import * as fakeClient from "../../__tests__/support/fakeJourneyClient";
 import { createPlace, EALING } from "../../__tests__/support/fixtures";
 import {
-  AMARA,
+  HOST,
   createDrivingRoute,
   createTransitRoute,
   getTripCard,
   GREEN_PARK,
-  JON,
+  GUEST,
   openStoredResult,
   searchAndOpenResult,
 } from "../../__tests__/support/openResultDetail";
 import { pressButton } from "../../__tests__/support/userActions";
 
-const STEP_FREE_AMARA = { ...AMARA, stepFree: true };
+const STEP_FREE_HOST = { ...HOST, stepFree: true };
 
-const openAmaraRoute = (route, person = AMARA) =>
-  openStoredResult({ people: [person, JON], routes: [route, createDrivingRoute()] });
+const openHostRoute = (route, person = HOST) =>
+  openStoredResult({ people: [person, GUEST], routes: [route, createDrivingRoute()] });
 
 const listRowLabels = (tripId) =>
   getTripCard(tripId)
@@ -38,7 +39,7 @@ describe("ResultDetailScreen", () => {
   it("lists a route from the person's place, with its clock times", async () => {
     await openStoredResult();
 
-    expect(listRowLabels("Amara")).toEqual([
+    expect(listRowLabels("Host")).toEqual([
       "17:00, Acre Lane",
       "17:07, Brixton",
       "17:19, Green Park",
@@ -49,15 +50,15 @@ describe("ResultDetailScreen", () => {
     await openStoredResult();
 
     for (const text of ["Walk 4 min, wait 3 min", "12 min · 5 stops", "19 min"]) {
-      expect(getTripCard("Amara").getByText(text)).toBeOnTheScreen();
+      expect(getTripCard("Host").getByText(text)).toBeOnTheScreen();
     }
   });
 
   it("names the boarding stop of a route that starts at a saved station", async () => {
-    const place = { ...AMARA.place, source: "saved", savedPlaceId: "home" };
-    await openAmaraRoute(createRoute(0, 12, [createRide(0, 12)]), { ...AMARA, place });
+    const place = { ...HOST.place, source: "saved", savedPlaceId: "home" };
+    await openHostRoute(createRoute(0, 12, [createRide(0, 12)]), { ...HOST, place });
 
-    expect(listRowLabels("Amara")[0]).toBe("17:00, Home");
+    expect(listRowLabels("Host")[0]).toBe("17:00, Home");
     expect(screen.getByText("Board at Brixton")).toBeOnTheScreen();
   });
 
@@ -71,27 +72,29 @@ describe("ResultDetailScreen", () => {
   });
 
   it("shows a leg's disruption in full when it is pressed", async () => {
-    await openAmaraRoute(createTransitRoute(0, { disruptions: ["Severe delays."] }));
+    await openHostRoute(createTransitRoute(0, { disruptions: ["Severe delays."] }));
 
     await pressButton("Disruption: Severe delays.");
 
-    expect(getTripCard("Amara").getByText("Severe delays.")).not.toHaveProp("numberOfLines");
+    expect(getTripCard("Host").getByText("Severe delays.")).not.toHaveProp("numberOfLines");
   });
 
   it("shows no legs for a person who starts at the candidate", async () => {
-    await openAmaraRoute(createRoute(0, 0, []), { ...AMARA, place: createPlace(GREEN_PARK) });
+    await openHostRoute(createRoute(0, 0, []), { ...HOST, place: createPlace(GREEN_PARK) });
 
-    expect(getTripCard("Amara").getByText("Already there")).toBeOnTheScreen();
-    expect(getTripCard("Amara").queryByText(/Leave|Green Park/)).toBeNull();
+    expect(getTripCard("Host").getByText("Already there")).toBeOnTheScreen();
+    expect(getTripCard("Host").queryByText(/Leave|Green Park/)).toBeNull();
   });
 
   it("acceptance 4: a driver's detail shows a single drive leg with parking not checked", async () => {
-    await searchAndOpenResult([AMARA, JON]);
+    await searchAndOpenResult([HOST, GUEST]);
 
-    expect(listRowLabels("Jon")).toHaveLength(2);
-    expect(getTripCard("Jon").getByText(/^Drive \d+ min · parking not checked$/)).toBeOnTheScreen();
-    expect(getTripCard("Jon").getByText("© TomTom")).toBeOnTheScreen();
-    expect(getTripCard("Amara").getByText("Central")).toBeOnTheScreen();
+    expect(listRowLabels("Guest")).toHaveLength(2);
+    expect(
+      getTripCard("Guest").getByText(/^Drive \d+ min · parking not checked$/),
+    ).toBeOnTheScreen();
+    expect(getTripCard("Guest").getByText("© TomTom")).toBeOnTheScreen();
+    expect(getTripCard("Host").getByText("Central")).toBeOnTheScreen();
   });
 
   it("acceptance 7: step-free is requested, and an unsupported route shows Access not confirmed", async () => {
@@ -101,38 +104,38 @@ describe("ResultDetailScreen", () => {
       isAccessConfirmed: !request.stepFree,
     }));
 
-    await searchAndOpenResult([STEP_FREE_AMARA, { ...JON, mode: "transit" }], client);
+    await searchAndOpenResult([STEP_FREE_HOST, { ...GUEST, mode: "transit" }], client);
 
     const requests = client.fetchRoute.mock.calls.map(([request]) => request);
     expect(requests.map(({ stepFree }) => stepFree)).toEqual(
-      requests.map(({ origin }) => origin.lat === AMARA.place.lat),
+      requests.map(({ origin }) => origin.lat === HOST.place.lat),
     );
-    expect(getTripCard("Amara").getByText("Access not confirmed")).toBeOnTheScreen();
-    expect(getTripCard("Amara").queryByText("Step-free")).toBeNull();
-    expect(getTripCard("Jon").queryByText("Access not confirmed")).toBeNull();
+    expect(getTripCard("Host").getByText("Access not confirmed")).toBeOnTheScreen();
+    expect(getTripCard("Host").queryByText("Step-free")).toBeNull();
+    expect(getTripCard("Guest").queryByText("Access not confirmed")).toBeNull();
   });
 
   it("marks a confirmed route as step-free", async () => {
-    await openAmaraRoute(createTransitRoute(), STEP_FREE_AMARA);
+    await openHostRoute(createTransitRoute(), STEP_FREE_HOST);
 
-    expect(getTripCard("Amara").getByText("Step-free")).toBeOnTheScreen();
+    expect(getTripCard("Host").getByText("Step-free")).toBeOnTheScreen();
   });
 
   it("ignores a driver's access flags", async () => {
-    await openStoredResult({ people: [AMARA, { ...JON, stepFree: true }] });
+    await openStoredResult({ people: [HOST, { ...GUEST, stepFree: true }] });
 
-    expect(getTripCard("Jon").queryByText(/Step-free|Access/)).toBeNull();
+    expect(getTripCard("Guest").queryByText(/Step-free|Access/)).toBeNull();
   });
 
   it("shows the trip there, the onward trip and the detour of an en-route result", async () => {
     const ride = createRide(25, 45, { fromName: "Green Park", toName: "Ealing Broadway" });
-    const onwardRoute = createRoute(25, 45, [ride], { personId: AMARA.id });
+    const onwardRoute = createRoute(25, 45, [ride], { personId: HOST.id });
     await openStoredResult({
       plan: { onwardDestination: createPlace(EALING) },
       enRoute: { detourMinutes: 6, onwardRoute },
     });
 
-    expect(listRowLabels("Amara").at(-1)).toBe("17:19, Green Park");
+    expect(listRowLabels("Host").at(-1)).toBe("17:19, Green Park");
     expect(listRowLabels("onward")).toEqual(["17:25, Green Park", "17:45, Ealing Broadway"]);
     expect(screen.getByText("6 min")).toBeOnTheScreen();
   });
@@ -141,7 +144,7 @@ describe("ResultDetailScreen", () => {
     await openStoredResult({ isOnline: false });
 
     expect(screen.getByText("No connection – showing saved journeys")).toBeOnTheScreen();
-    expect(listRowLabels("Amara")).toHaveLength(3);
+    expect(listRowLabels("Host")).toHaveLength(3);
   });
 
   it("makes the status bar light only while it is open", async () => {
@@ -158,9 +161,10 @@ describe("ResultDetailScreen", () => {
   it("says so when its search is no longer stored", async () => {
     await openStoredResult();
 
-    // Plan stays mounted below this screen, so its button can clear the store.
-    const hiddenOptions = { includeHiddenElements: true };
-    fireEvent.press(screen.getByLabelText("Clear recent plans", hiddenOptions));
+    // Plan stays mounted below this screen, so its handler can clear the store.
+    act(() =>
+      screen.UNSAFE_getByType(RecentSection).findByProps({ label: "Clear" }).props.onPress(),
+    );
 
     expect(screen.getByText("These results are no longer saved")).toBeOnTheScreen();
   });

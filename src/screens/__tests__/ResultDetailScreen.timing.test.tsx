@@ -11,7 +11,7 @@ import { pressButton } from "../../__tests__/support/userActions";
 
 const getMinuteOf = (time) => (Date.parse(time) - getTimeMs(0)) / MINUTE_MS;
 
-/** Amara arrives 2 minutes before `time`, and Jon at `time`. */
+/** Host arrives 2 minutes before `time`, and Guest at `time`. */
 function openArriveBy(time) {
   const endMinute = getMinuteOf(time);
   return openStoredResult({
@@ -24,8 +24,8 @@ describe("times on ResultDetailScreen", () => {
   it("shows when each person must leave under Arrive by, with the day", async () => {
     await openArriveBy("2027-01-16T18:00:00Z");
 
-    expect(getTripCard("Amara").getByText("Leave by 17:39 tomorrow")).toBeOnTheScreen();
-    expect(getTripCard("Jon").getByText("Leave by 17:35 tomorrow")).toBeOnTheScreen();
+    expect(getTripCard("Host").getByText("Leave by 17:39 tomorrow")).toBeOnTheScreen();
+    expect(getTripCard("Guest").getByText("Leave by 17:35 tomorrow")).toBeOnTheScreen();
     expect(screen.getByText(/^Meeting at 18:00 tomorrow/)).toBeOnTheScreen();
   });
 
@@ -33,7 +33,7 @@ describe("times on ResultDetailScreen", () => {
     await openArriveBy("2027-01-16T00:15:00Z");
 
     for (const label of ["23:54, Acre Lane", "00:01, Tomorrow, Brixton", "00:13, Green Park"]) {
-      expect(getTripCard("Amara").getByLabelText(label)).toBeOnTheScreen();
+      expect(getTripCard("Host").getByLabelText(label)).toBeOnTheScreen();
     }
   });
 

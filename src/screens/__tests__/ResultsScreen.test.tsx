@@ -25,8 +25,8 @@ const queryCardText = (rank, text) =>
   });
 
 const createPeople = (overrides) => [
-  createTestPerson("Amara", EALING, overrides),
-  createTestPerson("Jon", STRATFORD),
+  createTestPerson("Host", EALING, overrides),
+  createTestPerson("Guest", STRATFORD),
 ];
 
 describe("cards", () => {
@@ -57,7 +57,7 @@ describe("cards", () => {
     await completeSearch({ draft: { people: createPeople({}) } });
 
     expect(listResultButtons()[0]).toHaveAccessibleName(
-      "Number 1, Baker Street: 95% balanced, 43 minutes in total; Amara 21 minutes; Jon 22 minutes; Tube; 0 minutes of walking and no changes.",
+      "Number 1, Baker Street: 95% balanced, 43 minutes in total; Host 21 minutes; Guest 22 minutes; Tube; 0 minutes of walking and no changes.",
     );
   });
 
@@ -86,7 +86,7 @@ describe("cards", () => {
   });
 
   it("put the station where everyone starts first, at 0 minutes and 100% balance", async () => {
-    const people = ["Amara", "Jon"].map((label) => createTestPerson(label, CENTRAL_STATIONS[2]));
+    const people = ["Host", "Guest"].map((label) => createTestPerson(label, CENTRAL_STATIONS[2]));
     await completeSearch({ draft: { people } });
 
     expect(getButton(/^Number 1, Green Park: 100% balanced, 0 minutes in total/)).toBeOnTheScreen();
@@ -147,7 +147,7 @@ describe("explanations", () => {
     await completeSearch({ draft: { people: createPeople({}) } });
 
     expect(
-      screen.getByLabelText("Amara from Ealing Broadway and Jon from Stratford"),
+      screen.getByLabelText("Host from Ealing Broadway and Guest from Stratford"),
     ).toBeOnTheScreen();
   });
 

@@ -17,8 +17,8 @@ import { getButton, pressButton } from "../../__tests__/support/userActions";
 const CURRENT_PLACE = { ...EALING, name: "Current location", stopId: null, source: "current" };
 const LOCATED_DRAFT = {
   people: [
-    createTestPerson("Amara", null, { place: CURRENT_PLACE }),
-    createTestPerson("Jon", STRATFORD),
+    createTestPerson("Host", null, { place: CURRENT_PLACE }),
+    createTestPerson("Guest", STRATFORD),
   ],
 };
 
@@ -37,8 +37,8 @@ describe("progress", () => {
     await startSearch({ draft: LOCATED_DRAFT, location: createLocation(neverResolve) });
 
     expect(screen.getByText("Finding your location…")).toBeOnTheScreen();
-    expect(screen.queryByLabelText(/^Start for Amara/)).toBeNull();
-    expect(screen.getByLabelText("Start for Jon: Stratford")).toBeOnTheScreen();
+    expect(screen.queryByLabelText(/^Start for Host/)).toBeNull();
+    expect(screen.getByLabelText("Start for Guest: Stratford")).toBeOnTheScreen();
   });
 
   it("states the accuracy of the location", async () => {
@@ -154,7 +154,7 @@ describe("failures", () => {
   it("names a person who is located outside the service area, and leads to Plan", async () => {
     const location = createLocation(async () => ({ lat: 37.32, lon: -122.03 }));
     await startSearch({ draft: LOCATED_DRAFT, location });
-    expect(screen.getByText(/^Amara starts too far from London/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Host starts too far from London/)).toBeOnTheScreen();
     expect(screen.queryByRole("button", { name: "Retry" })).toBeNull();
 
     await pressButton("Change the plan");
