@@ -2,7 +2,7 @@ import * as adminApp from "firebase-admin/app";
 import { getFirestore, Timestamp } from "firebase-admin/firestore";
 import { deleteApp, getApps } from "firebase/app";
 import { httpsCallable } from "firebase/functions";
-import { createEmulatorClient } from "../../../../src/services/sync/__tests__/emulatorClient";
+import { createEmulatorClient } from "../../../../dev/__tests__/support/emulatorClient";
 
 const serverApp = adminApp.initializeApp({ projectId: process.env.GCLOUD_PROJECT });
 

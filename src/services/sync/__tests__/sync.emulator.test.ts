@@ -1,6 +1,6 @@
 import { deleteApp, getApps } from "firebase/app";
 import { disableNetwork, enableNetwork } from "firebase/firestore";
-import { createEmulatorClient } from "./emulatorClient";
+import { createEmulatorClient } from "../../../../dev/__tests__/support/emulatorClient";
 import { startDevice } from "./testDevice";
 
 let first;

@@ -4,7 +4,7 @@ import { connectAuthEmulator, initializeAuth, inMemoryPersistence } from "fireba
 import { connectFirestoreEmulator, getFirestore, setLogLevel } from "firebase/firestore";
 import { connectFunctionsEmulator, getFunctions } from "firebase/functions";
 import { randomUUID } from "node:crypto";
-import { createFirebaseSyncBackend } from "../firebaseSyncBackend";
+import { createFirebaseSyncBackend } from "../../../src/services/sync/firebaseSyncBackend";
 
 setLogLevel("silent");
 
