@@ -101,13 +101,18 @@ export function createStationSearch(stations: IndexedStation[]): (query: string)
     const text = removeQualifiers(query, canonicalNames);
     // From the strictest interpretation to the most tolerant. The first with a match decides.
     const interpretations = [
-      findStations(text, PREFIX_OPTIONS),
-      findStations(text.replaceAll(" ", ""), {}),
-      findStations(text.replace(CITY_AFFIX, ""), {}, PREFIX_TIER),
-      findAbbreviatedStations(text),
-      findStations(removeQualifiers(removePartialWord(text), canonicalNames), {}, PREFIX_TIER),
-      findStations(text, fuzzyOptions),
+      () => findStations(text, PREFIX_OPTIONS),
+      () => findStations(text.replaceAll(" ", ""), {}),
+      () => findStations(text.replace(CITY_AFFIX, ""), {}, PREFIX_TIER),
+      () => findAbbreviatedStations(text),
+      () =>
+        findStations(removeQualifiers(removePartialWord(text), canonicalNames), {}, PREFIX_TIER),
+      () => findStations(text, fuzzyOptions),
     ];
-    return interpretations.find((matches) => matches.length > 0) ?? [];
+    for (const findMatches of interpretations) {
+      const matches = findMatches();
+      if (matches.length > 0) return matches;
+    }
+    return [];
   };
 }
