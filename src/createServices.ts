@@ -27,7 +27,8 @@ export function createServices(dependencies: AppDependencies) {
 
   return {
     ...dependencies,
-    // The hooks read connectivity from deviceStore, so queries must not pause by themselves.
+    // The hooks read connectivity from deviceStore, so nothing pauses by itself. A paused mutation
+    // would run later, such as linking a device after the user has left the screen.
     queryClient: new QueryClient({
       defaultOptions: { queries: { networkMode: "always" }, mutations: { networkMode: "always" } },
     }),

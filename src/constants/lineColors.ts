@@ -40,7 +40,11 @@ export function getLineTextColor(lineColor: string): string {
   return colord("#FFFFFF").isReadable(lineColor) ? "#FFFFFF" : "#000000";
 }
 
-/** True if `lineColor` needs an outline to be visible on `backgroundColor`. */
-export function needsOutline(lineColor: string, backgroundColor: string): boolean {
-  return colord(backgroundColor).isDark() && colord(lineColor).contrast(backgroundColor) < 1.8;
+/** Returns `outline` if `lineColor` would not be visible on `surface`, otherwise `lineColor`. */
+export function getVisibleLineColor(
+  lineColor: string,
+  { surface, outline }: { surface: string; outline: string },
+): string {
+  const needsOutline = colord(surface).isDark() && colord(lineColor).contrast(surface) < 1.8;
+  return needsOutline ? outline : lineColor;
 }

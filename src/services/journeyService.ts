@@ -1,9 +1,10 @@
 import {
+  parseJson,
+  parseRetryAfterMs,
   PROXY_ENDPOINTS,
   PROXY_TIMEOUT_MS,
   ProxyError,
   proxyErrorBodySchema,
-  SECOND_MS,
   type JourneyClient,
 } from "@evenway/core";
 import type { z } from "zod";
@@ -54,16 +55,8 @@ async function postJson(url: string, body: unknown, signal: AbortSignal): Promis
   }
 }
 
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return null;
-  }
-}
-
 function createResponseError({ status, retryAfter, text }: RawResponse): ProxyError {
-  const retryAfterMs = Number(retryAfter) > 0 ? Number(retryAfter) * SECOND_MS : null;
+  const retryAfterMs = parseRetryAfterMs(retryAfter);
   const error = proxyErrorBodySchema.safeParse(parseJson(text)).data?.error;
   if (error) return new ProxyError(error.code, error.message, retryAfterMs);
   // Cloud Run itself answers 429, with a text body, when the single instance is saturated.

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import type { z } from "zod";
 import { createJSONStorage, type PersistOptions } from "zustand/middleware";
 import type { KeyValueStorage } from "../dependencies";
 
@@ -25,11 +25,4 @@ export function createPersistOptions<State extends Stored, Stored extends object
     partialize: (state) => schema.parse(state),
     merge: (storedState, state) => ({ ...state, ...schema.safeParse(storedState).data }),
   };
-}
-
-/** An array schema that drops invalid items and keeps the rest. */
-export function createTolerantArraySchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<Item[]> {
-  return z
-    .array(itemSchema.nullable().catch(null))
-    .transform((items) => items.filter((item) => item !== null));
 }

@@ -8,6 +8,7 @@ import {
   refreshSavedPlaces,
   type Person,
   type Plan,
+  type PlanInput,
   type SavedPlaces,
   type Timing,
   type TravelMode,
@@ -49,7 +50,7 @@ export function createEmptyDraft(mode: TravelMode): Draft {
 }
 
 /** Gives `draft` a new identity, so that each search has its own results. */
-export function createPlan(draft: Omit<Plan, "id" | "createdAt">): Plan {
+export function createPlan(draft: PlanInput): Plan {
   return { ...draft, id: nanoid(), createdAt: formatIsoTime(Date.now()) };
 }
 

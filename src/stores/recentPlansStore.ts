@@ -1,16 +1,22 @@
-import { completedSearchSchema, type CompletedSearch, type Place, type Plan } from "@evenway/core";
+import {
+  completedSearchSchema,
+  keepValidElements,
+  type CompletedSearch,
+  type Place,
+  type PlanInput,
+} from "@evenway/core";
 import { z } from "zod";
 import { createStore } from "zustand";
 import { persist } from "zustand/middleware";
 import type { KeyValueStorage } from "../dependencies";
-import { createPersistOptions, createTolerantArraySchema } from "./persistence";
+import { createPersistOptions } from "./persistence";
 
 const MAX_RECENT_PLAN_COUNT = 10;
 
 const RECENT_PLANS_FORMAT = {
   key: "evenway.recentPlans",
   version: 1,
-  schema: z.object({ searches: createTolerantArraySchema(completedSearchSchema) }),
+  schema: z.object({ searches: keepValidElements(completedSearchSchema) }),
 };
 
 interface RecentPlansState {
@@ -25,12 +31,7 @@ function getPlaceKey(place: Place | null | undefined): string {
 }
 
 /** Equal for two plans with the same input. */
-export function getPlanKey({
-  people,
-  timing,
-  time,
-  onwardDestination,
-}: Omit<Plan, "id" | "createdAt">): string {
+export function getPlanKey({ people, timing, time, onwardDestination }: PlanInput): string {
   const peopleKeys = people.map(({ label, place, mode, stepFree, noStairs, noEscalators }) => [
     label,
     getPlaceKey(place),

@@ -1,4 +1,4 @@
-import type { SearchRun } from "@evenway/core";
+import { listPlanPlaces, type SearchRun } from "@evenway/core";
 import { describeAccuracy, isInaccurate } from "../services/locationService";
 import { INACCURATE_LOCATION_MESSAGE } from "./errorText";
 import { formatCount } from "./planText";
@@ -16,9 +16,7 @@ function listLocationSteps({ state, plan }: SearchRun): SearchStep[] {
   if (state === "locating") {
     return [{ id: "location", label: "Finding your location…", status: "active" }];
   }
-  const location = [...plan.people.map(({ place }) => place), plan.onwardDestination].find(
-    (place) => place?.source === "current",
-  );
+  const location = listPlanPlaces(plan).find(({ source }) => source === "current");
   if (!location) return [];
   const step = { id: "location", label: describeAccuracy(location) } as const;
   return isInaccurate(location)

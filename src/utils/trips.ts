@@ -1,4 +1,5 @@
 import {
+  getLastArrivalMs,
   getPlaceLabel,
   type MeetingResult,
   type Person,
@@ -49,10 +50,6 @@ export function listTrips(plan: Plan, { candidate, routes, enRoute }: MeetingRes
 /** When the person starts moving, after any wait for the first service. */
 export function getLeaveTimeMs({ legs, departureTime }: PersonRoute): number {
   return Date.parse(legs[0]?.departureTime ?? departureTime);
-}
-
-export function getLastArrivalMs(routes: PersonRoute[]): number {
-  return Math.max(...routes.map(({ arrivalTime }) => Date.parse(arrivalTime)));
 }
 
 /** The chosen time of an Arrive by plan, otherwise the time when the last person arrives. */

@@ -1,4 +1,5 @@
 export * from "./arrivalHint";
+export * from "./keepValidElements";
 export * from "./meetingResult";
 export * from "./place";
 export * from "./plan";

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { placeSchema, refreshSavedPlace, type SavedPlaces } from "./place";
+import { placeSchema, refreshSavedPlace, type Place, type SavedPlaces } from "./place";
 
 export const MIN_PERSON_COUNT = 2;
 export const MAX_PERSON_COUNT = 5;
@@ -45,6 +45,14 @@ export const planSchema = z.object({
   onwardDestination: placeSchema.optional(),
 });
 export type Plan = z.infer<typeof planSchema>;
+
+/** A plan before it is submitted. */
+export type PlanInput = Omit<Plan, "id" | "createdAt">;
+
+/** The starting points that are set, then the destination of an en-route plan. */
+export function listPlanPlaces({ people, onwardDestination }: PlanInput): Place[] {
+  return [...people.map(({ place }) => place), onwardDestination].flatMap((place) => place ?? []);
+}
 
 /** Access flags are ignored for drivers. */
 export function hasAccessNeeds(traveller: AccessFlags & { mode: TravelMode }): boolean {

@@ -74,3 +74,7 @@ export type PersonRoute = z.infer<typeof personRouteSchema>;
 export function isTransitLeg(leg: Pick<Leg, "mode">): boolean {
   return leg.mode !== WALKING_LEG_MODE && leg.mode !== DRIVING_LEG_MODE;
 }
+
+export function getLastArrivalMs(routes: readonly FoundRoute[]): number {
+  return Math.max(...routes.map(({ arrivalTime }) => Date.parse(arrivalTime)));
+}

@@ -1,13 +1,11 @@
-import type { Place, Plan } from "../model";
+import { listPlanPlaces, type Place, type Plan } from "../model";
 
 function isCurrentLocation(place: Place | null | undefined): boolean {
   return place?.source === "current";
 }
 
-export function usesCurrentLocation({ people, onwardDestination }: Plan): boolean {
-  return (
-    people.some(({ place }) => isCurrentLocation(place)) || isCurrentLocation(onwardDestination)
-  );
+export function usesCurrentLocation(plan: Plan): boolean {
+  return listPlanPlaces(plan).some(isCurrentLocation);
 }
 
 /** Returns `plan` with every "current" place replaced by `location`. */

@@ -1,12 +1,9 @@
 import { isInServiceArea } from "../geo";
-import type { Plan, PlanProblem } from "../model";
+import type { PlanInput, PlanProblem } from "../model";
 import { findTimeProblem } from "../time";
 
 /** Returns the first reason why `plan` cannot be searched at `nowMs`, or null. */
-export function findPlanProblem(
-  plan: Omit<Plan, "id" | "createdAt">,
-  nowMs: number,
-): PlanProblem | null {
+export function findPlanProblem(plan: PlanInput, nowMs: number): PlanProblem | null {
   const { people, onwardDestination, timing, time } = plan;
 
   const personOutside = people.find(({ place }) => place && !isInServiceArea(place));

@@ -1,7 +1,7 @@
 import type { Coordinates } from "@evenway/core";
 import { curveCatmullRom, curveCatmullRomClosed, line } from "d3-shape";
 import { memo } from "react";
-import { LINE_COLORS, needsOutline } from "../../../src/constants/lineColors";
+import { getVisibleLineColor, LINE_COLORS } from "../../../src/constants/lineColors";
 import type { MapColors } from "../../../src/constants/mapStyle";
 import type { Camera } from "./camera";
 import { PARKS, RING_ROADS, THAMES } from "./geography";
@@ -45,7 +45,7 @@ const BaseLayer = ({ camera, colors, lines }: BaseLayerProps) => {
           <path
             key={id}
             d={tracePaths(paths)}
-            stroke={needsOutline(color, colors.land) ? colors.label : color}
+            stroke={getVisibleLineColor(color, { surface: colors.land, outline: colors.label })}
             strokeWidth={1.25}
             opacity={0.22}
           />

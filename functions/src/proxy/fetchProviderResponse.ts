@@ -1,4 +1,4 @@
-import { ProxyError, SECOND_MS } from "@evenway/core";
+import { parseJson, parseRetryAfterMs, ProxyError } from "@evenway/core";
 import { runWithTimeout } from "./cancellation";
 
 /** TfL's CDN refuses some default User-Agent values. */
@@ -25,14 +25,6 @@ interface ProviderRequest {
   timeoutMs: number;
 }
 
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
-}
-
 /** Sends a GET request. Any status resolves; a network error is `providerFailed`. */
 export function fetchProviderResponse(
   { baseUrl, path, query, headers, timeoutMs }: ProviderRequest,
@@ -48,8 +40,7 @@ export function fetchProviderResponse(
         signal,
       });
       const text = await response.text();
-      const retryAfterSeconds = Number(response.headers.get("Retry-After"));
-      const retryAfterMs = retryAfterSeconds > 0 ? retryAfterSeconds * SECOND_MS : null;
+      const retryAfterMs = parseRetryAfterMs(response.headers.get("Retry-After"));
       return { status: response.status, text, body: parseJson(text), retryAfterMs };
     } catch {
       // The original error is discarded because it can quote the URL.

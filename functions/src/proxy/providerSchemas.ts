@@ -1,19 +1,9 @@
-import { ProxyError } from "@evenway/core";
+import { keepValidElements, ProxyError } from "@evenway/core";
 import { z } from "zod";
 
 /** A provider field whose absence or invalid value must not invalidate its parent. */
 export function allowMissing<Value>(schema: z.ZodType<Value>) {
   return schema.optional().catch(undefined);
-}
-
-/** An array that omits its invalid elements. Any other value is invalid. */
-export function keepValidElements<Element>(schema: z.ZodType<Element>) {
-  return z.array(z.unknown()).transform((values) =>
-    values.flatMap((value) => {
-      const result = schema.safeParse(value);
-      return result.success ? [result.data] : [];
-    }),
-  );
 }
 
 /** As `keepValidElements`, but a missing or invalid array is empty. */

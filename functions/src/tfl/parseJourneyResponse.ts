@@ -1,6 +1,7 @@
 import {
   formatIsoTime,
   hasAccessNeeds,
+  keepValidElements,
   MINUTE_MS,
   NO_ROUTE,
   ProxyError,
@@ -11,7 +12,7 @@ import {
 } from "@evenway/core";
 import { z } from "zod";
 import { getBoundTimeMs } from "../proxy/directRoutes";
-import { keepValidElements, parseProviderBody } from "../proxy/providerSchemas";
+import { parseProviderBody } from "../proxy/providerSchemas";
 import { canConfirmAccess, hasForbiddenObstacle } from "./accessibility";
 import { convertLeg, getLegMode } from "./convertLeg";
 import { journeySchema, type TflJourney } from "./journeySchema";

@@ -1,10 +1,6 @@
+import { keepValidElements } from "@evenway/core";
 import { z } from "zod";
-import {
-  allowMissing,
-  keepValidElements,
-  optionalTextSchema,
-  parseProviderBody,
-} from "../proxy/providerSchemas";
+import { allowMissing, optionalTextSchema, parseProviderBody } from "../proxy/providerSchemas";
 import { directionSchema } from "./journeySchema";
 
 /** A row of either live feed. A field is undefined where the feed does not state it. */

@@ -1,9 +1,8 @@
-import { coordinatesSchema, lineSchema, stopIdSchema } from "@evenway/core";
+import { coordinatesSchema, keepValidElements, lineSchema, stopIdSchema } from "@evenway/core";
 import { z } from "zod";
 import {
   allowMissing,
   allowMissingElements,
-  keepValidElements,
   optionalTextSchema,
   parseProviderBody,
 } from "../proxy/providerSchemas";

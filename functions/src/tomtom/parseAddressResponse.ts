@@ -1,11 +1,11 @@
-import { coordinatesSchema, MAX_PLACE_NAME_LENGTH, type Address } from "@evenway/core";
-import { z } from "zod";
 import {
-  allowMissing,
+  coordinatesSchema,
   keepValidElements,
-  optionalTextSchema,
-  parseProviderBody,
-} from "../proxy/providerSchemas";
+  MAX_PLACE_NAME_LENGTH,
+  type Address,
+} from "@evenway/core";
+import { z } from "zod";
+import { allowMissing, optionalTextSchema, parseProviderBody } from "../proxy/providerSchemas";
 
 const resultSchema = z.object({
   position: coordinatesSchema,

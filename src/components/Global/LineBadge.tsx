@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { getLineColor, getLineTextColor, needsOutline } from "../../constants/lineColors";
+import { getVisibleLineColor, getLineColor, getLineTextColor } from "../../constants/lineColors";
 import { RADII } from "../../constants/theme";
 import { useTheme } from "../../hooks/Global/useTheme";
 import AppText from "./AppText";
@@ -13,7 +13,7 @@ interface LineBadgeProps {
 const LineBadge = ({ lineId, name, mode }: LineBadgeProps) => {
   const { colors } = useTheme();
   const lineColor = getLineColor(lineId, mode);
-  const borderColor = needsOutline(lineColor, colors.surface) ? colors.outline : lineColor;
+  const borderColor = getVisibleLineColor(lineColor, colors);
   return (
     <View style={[styles.badge, { backgroundColor: lineColor, borderColor }]}>
       <AppText variant="badge" numberOfLines={1} style={{ color: getLineTextColor(lineColor) }}>

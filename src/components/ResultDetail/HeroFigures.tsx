@@ -1,4 +1,4 @@
-import { MINUTE_MS, type MeetingResult } from "@evenway/core";
+import { getLastArrivalMs, MINUTE_MS, type MeetingResult } from "@evenway/core";
 import { useWindowDimensions, View } from "react-native";
 import { RADII, SPACING } from "../../constants/theme";
 import { useLayout } from "../../hooks/Global/useLayout";
@@ -11,7 +11,6 @@ import {
   formatDate,
   formatTimeWithDay,
 } from "../../utils/timeText";
-import { getLastArrivalMs } from "../../utils/trips";
 import AppText from "../Global/AppText";
 import ContentColumn from "../Global/ContentColumn";
 import Icon from "../Global/Icon";
@@ -20,7 +19,7 @@ import HeroGradient from "./HeroGradient";
 /** At the default text size. With larger text, the tiles wrap. */
 const MIN_TILE_WIDTH = 76;
 /** Larger text would fill half of the screen. */
-const MAX_FONT_SCALE = 1.4;
+const MAX_HERO_FONT_SCALE = 1.4;
 
 interface HeroFiguresProps {
   result: MeetingResult;
@@ -66,18 +65,22 @@ const HeroFigures = ({ result, meetingTimeMs }: HeroFiguresProps) => {
                 accessible
                 style={[
                   styles.tile,
-                  { flexBasis: MIN_TILE_WIDTH * Math.min(fontScale, MAX_FONT_SCALE) },
+                  { flexBasis: MIN_TILE_WIDTH * Math.min(fontScale, MAX_HERO_FONT_SCALE) },
                 ]}
               >
                 <AppText
                   variant={isCompact ? "label" : "cardTitle"}
                   color="onFill"
-                  maxFontSizeMultiplier={MAX_FONT_SCALE}
+                  maxFontSizeMultiplier={MAX_HERO_FONT_SCALE}
                   isTabular
                 >
                   {value}
                 </AppText>
-                <AppText variant="caption" color="onFill" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+                <AppText
+                  variant="caption"
+                  color="onFill"
+                  maxFontSizeMultiplier={MAX_HERO_FONT_SCALE}
+                >
                   {label}
                 </AppText>
               </View>
@@ -89,7 +92,7 @@ const HeroFigures = ({ result, meetingTimeMs }: HeroFiguresProps) => {
               <AppText
                 variant="captionStrong"
                 color="onFill"
-                maxFontSizeMultiplier={MAX_FONT_SCALE}
+                maxFontSizeMultiplier={MAX_HERO_FONT_SCALE}
                 style={styles.noteText}
               >
                 {timeNote}

@@ -1,7 +1,7 @@
-import { MINUTE_MS } from "@evenway/core";
+import { getLastArrivalMs, MINUTE_MS } from "@evenway/core";
 import { useIsOnline } from "../../hooks/Global/useDeviceStatus";
 import { useNow } from "../../hooks/Global/useNow";
-import { getLastArrivalMs, type Trip } from "../../utils/trips";
+import { type Trip } from "../../utils/trips";
 import Banner from "../Global/Banner";
 
 interface StatusBannerProps {

@@ -1,8 +1,8 @@
 import { DRIVING_LEG_MODE, type TimelineRow } from "@evenway/core";
 import { useWindowDimensions, View } from "react-native";
 import Svg, { Line } from "react-native-svg";
-import { getLineColor, needsOutline } from "../../constants/lineColors";
-import { RADII, TYPOGRAPHY } from "../../constants/theme";
+import { getVisibleLineColor, getLineColor } from "../../constants/lineColors";
+import { MAX_FONT_SCALE, RADII, TYPOGRAPHY } from "../../constants/theme";
 import { createThemedStyles, useTheme } from "../../hooks/Global/useTheme";
 
 const NODE_SIZE = 14;
@@ -19,13 +19,14 @@ const TimelineTrack = ({ segment }: TimelineTrackProps) => {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
   // Centres the node on the first line of text.
-  const top = (TYPOGRAPHY.bodyStrong.lineHeight * Math.min(fontScale, 2) - NODE_SIZE) / 2;
+  const top =
+    (TYPOGRAPHY.bodyStrong.lineHeight * Math.min(fontScale, MAX_FONT_SCALE) - NODE_SIZE) / 2;
 
   const renderLine = () => {
     if (!segment) return null;
     if (segment.kind === "vehicle" && segment.leg.mode !== DRIVING_LEG_MODE) {
       const lineColor = getLineColor(segment.leg.lineId, segment.leg.mode);
-      const borderColor = needsOutline(lineColor, colors.surface) ? colors.outline : lineColor;
+      const borderColor = getVisibleLineColor(lineColor, colors);
       return <View style={[styles.solidLine, { backgroundColor: lineColor, borderColor }]} />;
     }
     return (

@@ -1,11 +1,11 @@
-import type { Plan } from "@evenway/core";
+import type { PlanInput } from "@evenway/core";
 import { useNavigation } from "@react-navigation/native";
 import { useServices } from "../../contexts/ServicesContext";
 import type { RootNavigation } from "../../navigation/types";
 import { createPlan } from "../../stores/planStore";
 
 /** Returns a function that starts a search and opens Searching. */
-export function useStartSearch(): (draft: Omit<Plan, "id" | "createdAt">) => void {
+export function useStartSearch(): (draft: PlanInput) => void {
   const { searchStore, playHaptic } = useServices();
   const navigation = useNavigation<RootNavigation>();
   return (draft) => {

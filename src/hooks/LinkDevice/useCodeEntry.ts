@@ -14,7 +14,6 @@ export function useCodeEntry() {
       if (!code) throw new LinkRefusalError("malformedCode");
       await syncEngine.linkDevice(code);
     },
-    // A paused mutation would link the device later, after the user has left the screen.
     gcTime: 0,
   });
 

@@ -1,4 +1,4 @@
-import { MINUTE_MS, type SearchLink } from "@evenway/core";
+import { hasAccessNeeds, MINUTE_MS, type SearchLink } from "@evenway/core";
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
 import { useStore } from "zustand";
@@ -7,7 +7,7 @@ import type { RootNavigation } from "../../navigation/types";
 import { getLinkStep, type LinkStep } from "../../services/links/getLinkStep";
 import type { LinkField } from "../../services/links/linkFields";
 import { createPlan, type Draft } from "../../stores/planStore";
-import { isDefaultLabel, listAccessLabels } from "../../utils/people";
+import { isDefaultLabel } from "../../utils/people";
 import { useIsOnline } from "../Global/useDeviceStatus";
 import { useNow } from "../Global/useNow";
 
@@ -15,10 +15,7 @@ function hasUserInput({ people, timing }: Draft): boolean {
   return (
     timing !== "now" ||
     people.some(
-      (person) =>
-        person.place !== null ||
-        !isDefaultLabel(person.label) ||
-        listAccessLabels(person).length > 0,
+      (person) => person.place !== null || !isDefaultLabel(person.label) || hasAccessNeeds(person),
     )
   );
 }

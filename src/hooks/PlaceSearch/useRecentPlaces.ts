@@ -1,4 +1,4 @@
-import type { Place } from "@evenway/core";
+import { listPlanPlaces, type Place } from "@evenway/core";
 import { useStore } from "zustand";
 import { useServices } from "../../contexts/ServicesContext";
 
@@ -8,8 +8,8 @@ const MAX_RECENT_PLACE_COUNT = 8;
 export function useRecentPlaces(): Place[] {
   const searches = useStore(useServices().recentPlansStore, (state) => state.searches);
   const places = searches
-    .flatMap(({ plan }) => [...plan.people.map(({ place }) => place), plan.onwardDestination])
-    .filter((place): place is Place => place?.source === "search");
+    .flatMap(({ plan }) => listPlanPlaces(plan))
+    .filter(({ source }) => source === "search");
   const placesByPosition = new Map(places.map((place) => [`${place.lat},${place.lon}`, place]));
   return [...placesByPosition.values()].slice(0, MAX_RECENT_PLACE_COUNT);
 }

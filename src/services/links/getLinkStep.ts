@@ -3,7 +3,7 @@ import {
   findTimeProblem,
   formatIsoTime,
   getDefaultPlanTime,
-  type Plan,
+  type PlanInput,
   type SearchLink,
   type TravelMode,
 } from "@evenway/core";
@@ -17,14 +17,12 @@ import {
 } from "../../utils/shortcutText";
 import { OWN_LABEL, type LinkField } from "./linkFields";
 
-type SearchDraft = Omit<Plan, "id" | "createdAt">;
-
 export type LinkStep =
   | { kind: "resolving" }
   | { kind: "askForPlace"; field: LinkField }
   /** `draft` is null if the link has nothing that Plan can hold. */
   | { kind: "openPlan"; draft: Draft | null; notice: string | undefined }
-  | { kind: "search"; draft: SearchDraft };
+  | { kind: "search"; draft: PlanInput };
 
 interface LinkConditions {
   defaultMode: TravelMode;
@@ -36,7 +34,7 @@ function buildDraft(
   { people, timing, time }: SearchLink,
   fields: LinkField[],
   { defaultMode, nowMs }: LinkConditions,
-): SearchDraft {
+): PlanInput {
   return {
     people: people.map(({ mode, access }, index) => {
       // Access flags are ignored for drivers, so a default of "drive" must not discard them.
@@ -51,7 +49,7 @@ function buildDraft(
 }
 
 /** Describes the first fault that choosing the remaining places would not correct. */
-function findNotice(link: SearchLink, fields: LinkField[], draft: SearchDraft, nowMs: number) {
+function findNotice(link: SearchLink, fields: LinkField[], draft: PlanInput, nowMs: number) {
   if (link.fault) return LINK_FAULT_MESSAGES[link.fault];
 
   const failedFields = fields.filter(({ resolution }) => resolution?.failure === "lookupFailed");

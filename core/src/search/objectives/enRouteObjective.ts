@@ -1,4 +1,4 @@
-import type { FoundRoute, Place } from "../../model";
+import { getLastArrivalMs, type FoundRoute, type Place } from "../../model";
 import { formatIsoTime, MINUTE_MS, roundTimeUp } from "../../time";
 import { createResult } from "../ranking";
 import { createRouteCall, type RouteCall, type Schedule } from "../routeCall";
@@ -19,7 +19,7 @@ function estimateScore(estimatedMinutes: readonly number[]): number {
 
 /** The onward trip departs once both people have arrived. */
 function getOnwardSchedule(routes: FoundRoute[]): Schedule {
-  const meetingMs = Math.max(...routes.map(({ arrivalTime }) => Date.parse(arrivalTime)));
+  const meetingMs = getLastArrivalMs(routes);
   return { timing: "departAt", time: formatIsoTime(roundTimeUp(meetingMs, MINUTE_MS)) };
 }
 
